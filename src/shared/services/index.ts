@@ -1,0 +1,12 @@
+export type * from './appConfig';
+export type * from './audio';
+export type * from './billing';
+export type * from './clipboard';
+export type * from './haptics';
+export type * from './keyValueStorage';
+export type * from './networkMonitor';
+export type * from './reminders';
+export type * from './sharing';
+export type * from './timePicker';
+export type * from './tokenStorage';
+export * from './ServicesContext';
