@@ -1,0 +1,3 @@
+export {createFakeBilling, type FakeBilling} from './createFakeBilling';
+export {FakeBillingControls} from './FakeBillingControls';
+export type {FakeOutcome} from './fakeStoreAccount';
