@@ -1,0 +1,43 @@
+import {z} from '@hono/zod-openapi';
+import moment from 'moment-timezone';
+import {timestampSchema} from '../../http/contract.ts';
+
+export const timezoneSchema = z
+  .string()
+  .max(64)
+  .refine(name => moment.tz.zone(name) !== null, 'Expected an IANA time zone')
+  .openapi({example: 'Europe/London'});
+
+const reminderTimeSchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:mm');
+
+export const userSchema = z
+  .object({
+    id: z.uuid(),
+    email: z.string(),
+    createdAt: timestampSchema,
+    aiConsent: z.boolean(),
+    isConsentRequired: z
+      .boolean()
+      .describe(
+        'True until aiConsent has been sent, and again when the provider changes.',
+      ),
+    languageServiceProvider: z.string().nullable(),
+    reminderTime: reminderTimeSchema.nullable(),
+    timezone: z.string().describe('The time zone that was last reported.'),
+    deleteRequestedAt: timestampSchema.nullable(),
+  })
+  .openapi('User');
+
+export const userUpdateSchema = z
+  .object({
+    aiConsent: z.boolean(),
+    reminderTime: reminderTimeSchema.nullable(),
+    timezone: timezoneSchema,
+  })
+  .partial()
+  .openapi('UserUpdate');
+
+export type User = z.infer<typeof userSchema>;
+export type UserUpdate = z.infer<typeof userUpdateSchema>;
