@@ -1,3 +1,12 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    // Metro does not tree-shake: this leaves Paper's unused components out of release bundles.
+    production: {plugins: ['react-native-paper/babel']},
+  },
 };
