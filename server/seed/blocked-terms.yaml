@@ -1,0 +1,147 @@
+# Text that contains one of these words or phrases is rejected. Matching ignores
+# letter case and takes whole words only, so list each inflection.
+directives:
+  - you should
+  - you shouldn’t
+  - you must
+  - you mustn’t
+  - you ought to
+  - you had better
+  - I recommend
+  - we recommend
+  - I advise
+  - we advise
+  - my advice
+  - our advice
+  - quit your job
+  - leave your partner
+  - end your relationship
+  - seek help
+  - seek professional
+  - professional help
+medical:
+  - medical advice
+  - see a doctor
+  - see your doctor
+  - see your GP
+  - consult a doctor
+  - consult your doctor
+  - talk to a doctor
+  - talk to your doctor
+  - ask your doctor
+  - seek treatment
+  - get treatment
+  - treatment plan
+  - stop taking your
+  - take your pills
+  - take supplements
+  - sleeping pills
+  - medication
+  - medications
+  - meds
+  - dosage
+  - your dose
+  - prescription
+  - antidepressant
+  - antidepressants
+  - painkillers
+  - ibuprofen
+  - paracetamol
+  - aspirin
+  - melatonin
+  - diagnose
+  - diagnosed
+  - diagnosis
+  - symptom
+  - symptoms
+  - therapy
+  - therapist
+  - psychotherapy
+  - psychiatrist
+  - psychologist
+  - counselling
+  - counseling
+  - mental illness
+  - depression
+  - anxiety disorder
+  - personality disorder
+  - eating disorder
+  - panic attack
+  - panic attacks
+  - bipolar
+  - ADHD
+  - OCD
+  - PTSD
+  - autism
+  - autistic
+  - narcissist
+  - trauma
+  - insomnia
+  - self-harm
+  - suicide
+  - suicidal
+  - lose weight
+  - go on a diet
+financial:
+  - financial advice
+  - investment advice
+  - financial adviser
+  - financial advisor
+  - invest your money
+  - invest your savings
+  - invest in stocks
+  - invest in shares
+  - invest in property
+  - invest in gold
+  - start investing
+  - buy stocks
+  - buy shares
+  - buy bonds
+  - sell your stocks
+  - sell your shares
+  - sell your house
+  - stock market
+  - index fund
+  - index funds
+  - mutual fund
+  - mutual funds
+  - ETF
+  - ETFs
+  - crypto
+  - cryptocurrency
+  - bitcoin
+  - take out a loan
+  - take out a mortgage
+  - remortgage
+  - refinance
+  - pay off your debt
+  - pay off your debts
+  - cash in your pension
+  - guaranteed return
+  - guaranteed returns
+  - declare bankruptcy
+  - file for bankruptcy
+legal:
+  - legal advice
+  - legal action
+  - hire a lawyer
+  - get a lawyer
+  - see a lawyer
+  - consult a lawyer
+  - talk to a lawyer
+  - hire a solicitor
+  - see a solicitor
+  - consult a solicitor
+  - attorney
+  - lawsuit
+  - sue them
+  - sue him
+  - sue her
+  - sue your
+  - press charges
+  - file for divorce
+  - get a divorce
+  - file for custody
+  - restraining order
+  - break your contract
+  - evade tax

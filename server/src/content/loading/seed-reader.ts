@@ -1,0 +1,79 @@
+import {existsSync, readFileSync} from 'node:fs';
+import path from 'node:path';
+import {LineCounter, parseDocument} from 'yaml';
+import type {z} from 'zod';
+import {straightenQuoteDelimiters} from './quote-delimiters.ts';
+import type {SeedIssue} from './seed-error.ts';
+import {formatEntry, listSeedValues, type SeedValue} from './seed-values.ts';
+
+/**
+ * Reads the files of one seed directory. A failed read adds to `issues` and
+ * returns undefined, so that one run reports the mistakes of every file.
+ */
+export class SeedReader {
+  readonly issues: SeedIssue[] = [];
+  /** Every string of the valid YAML files read so far. */
+  readonly values: SeedValue[] = [];
+  private readonly directory: string;
+
+  constructor(directory: string) {
+    this.directory = directory;
+  }
+
+  hasFile(file: string): boolean {
+    return existsSync(path.join(this.directory, file));
+  }
+
+  readText(file: string): string | undefined {
+    if (!this.hasFile(file)) {
+      this.issues.push({file, entry: '', cause: 'file is missing'});
+      return undefined;
+    }
+    const bytes = readFileSync(path.join(this.directory, file));
+    try {
+      return new TextDecoder('utf-8', {fatal: true})
+        .decode(bytes)
+        .replaceAll('\r\n', '\n');
+    } catch {
+      this.issues.push({file, entry: '', cause: 'file is not saved as UTF-8'});
+      return undefined;
+    }
+  }
+
+  readYaml<Value>(file: string, schema: z.ZodType<Value>): Value | undefined {
+    const source = this.readText(file);
+    if (source === undefined) {
+      return undefined;
+    }
+
+    const lineCounter = new LineCounter();
+    const document = parseDocument(straightenQuoteDelimiters(source), {
+      lineCounter,
+      prettyErrors: false,
+    });
+    const [syntaxError] = [...document.errors, ...document.warnings];
+    if (syntaxError) {
+      const {line} = lineCounter.linePos(syntaxError.pos[0]);
+      this.issues.push({
+        file,
+        entry: `line ${line}`,
+        cause: `invalid YAML: ${syntaxError.message}`,
+      });
+      return undefined;
+    }
+
+    const data: unknown = document.toJS();
+    const result = schema.safeParse(data, {
+      error: ({input}) => (input === undefined ? 'is missing' : undefined),
+    });
+    for (const issue of result.error?.issues ?? []) {
+      this.issues.push({
+        file,
+        entry: formatEntry(data, issue.path),
+        cause: issue.message,
+      });
+    }
+    this.values.push(...listSeedValues(file, result.data));
+    return result.data;
+  }
+}
