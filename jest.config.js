@@ -7,9 +7,11 @@ const transformedPackages = [
   'fast-check',
   'immer',
   'pure-rand',
+  'react-error-boundary',
   'react-native(?!-paper)[^/]*',
   'react-redux',
   'standard-navigation',
+  'uuid',
 ];
 
 function createProject(platform) {
