@@ -1,3 +1,4 @@
+import {createSerialQueue} from '../../../src/shared/native/createSerialQueue';
 import type {
   KeyValueStorage,
   StoreProductId,
@@ -43,7 +44,7 @@ export function createFakeStoreAccount(
   storage: KeyValueStorage,
 ): FakeStoreAccount {
   // Updates run one at a time, because the app finishes transactions in parallel.
-  let lastUpdate = Promise.resolve();
+  const enqueueTask = createSerialQueue();
 
   async function getPurchases(): Promise<FakePurchase[]> {
     return JSON.parse(
@@ -61,11 +62,10 @@ export function createFakeStoreAccount(
     setOutcome: outcome => storage.setItem(OUTCOME_KEY, outcome),
     getPurchases,
     updatePurchases(update) {
-      lastUpdate = lastUpdate.then(async () => {
+      return enqueueTask(async () => {
         const purchases = update(await getPurchases());
         await storage.setItem(PURCHASES_KEY, JSON.stringify(purchases));
       });
-      return lastUpdate;
     },
   };
 }

@@ -1,0 +1,3 @@
+export {readAppConfig} from './appConfig';
+export {createNativeServices} from './createNativeServices';
+export {createKeyValueStorage} from './keyValueStorage';

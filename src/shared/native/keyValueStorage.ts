@@ -1,0 +1,7 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+
+import type {KeyValueStorage} from '../services';
+
+export function createKeyValueStorage(databaseName: string): KeyValueStorage {
+  return createAsyncStorage(databaseName);
+}
