@@ -1,6 +1,6 @@
 entries:
   - id: bold-01
-    insight: Your hand may go up before you have heard what the volunteers are for. The details have usually caught up with you on the way.
+    insight: Your hand tends to go up before you have heard what the volunteers are for. The details have usually caught up with you on the way.
     task: Recall the best thing you ever agreed to too quickly, and what it led to.
   - id: bold-02
     insight: After the third “I don’t mind, what do you fancy?”, it is probably you who names a place. Whole groups have eaten because of you.
@@ -13,7 +13,7 @@ entries:
     task: Get through one wait today with your hands still, and note the second at which you want to intervene.
   - id: bold-05
     insight: You are apt to say what the whole room is thinking, and then get thanked for it afterwards, in private, by the whole room.
-    task: When someone else sticks their neck out today, back them while people are still listening.
+    task: Think who last stuck their neck out before you could, and tell them that you noticed.
   - id: bold-06
     insight: Your flops seem to turn into anecdotes unusually fast, sometimes before the smoke has cleared.
     task: Take a mishap you tell for laughs, and write the one line that you always leave out.
@@ -33,7 +33,7 @@ entries:
     insight: At the top of a hill, you may give the view about four seconds before you spot the next hill.
     task: Go back to the last thing you pulled off, and be pleased about it for one full minute.
   - id: bold-12
-    insight: A good row can leave you refreshed and ready for lunch. The other person might still be picking over it next week.
+    insight: A good row can leave you refreshed and rather hungry. The other person might still be picking over it next week.
     task: Send a friendly word to the last person you disagreed with, on any other subject.
   - id: bold-13
     insight: Perhaps you walk slightly ahead of whoever you are with, including when you don’t know the way.
@@ -63,11 +63,11 @@ entries:
     insight: When you like someone, they tend to find out the same day. It spares people a surprising amount of guesswork.
     task: Tell a person whose work you enjoy exactly which bit, in two sentences.
   - id: bold-22
-    insight: The last minute may be where you feel most awake, which would explain why you visit so often.
+    insight: The last minute seems to be where you feel most awake, which would explain why you visit so often.
     task: Give a dull chore a deadline four minutes from now, and make it a close thing.
   - id: bold-23
     insight: 'You might be good at leaving: the bad film, the wrong party, the plan gone stale. Others often follow once you have found the exit.'
     task: Name one thing you stayed with past the boring part, and what was on the other side.
   - id: bold-24
     insight: Turning round can be harder for you than setting off, especially when you have told everyone it is definitely this way.
-    task: Announce one small change of mind with all the gusto you gave the original.
+    task: Announce one change of mind with all the gusto you gave the original.

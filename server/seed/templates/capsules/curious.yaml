@@ -6,7 +6,7 @@ entries:
     insight: Ask what someone does all day and you probably want the real answer. Some people have waited years for your second question.
     task: Ask someone which part of their day is harder than it looks.
   - id: curious-03
-    insight: 'All those open tabs may be a kind of guest list: people you could turn into, given a free afternoon.'
+    insight: 'All those open tabs could be a kind of guest list: people you could turn into, given a free afternoon.'
     task: Open the oldest thing you saved for later. Give it three minutes or wave it off.
   - id: curious-04
     insight: A door marked “Private” is likely to stay with you longer than anything in the rooms you were shown.
@@ -42,7 +42,7 @@ entries:
     insight: Half an overheard sentence can keep you going for days. You may never learn what Denise did with the canoe.
     task: Collect one scrap of passing talk, live or broadcast, and write the line that came before it.
   - id: curious-15
-    insight: A broken gadget may give you a small, guilty lift. At last there is a reason to look inside.
+    insight: A broken gadget can give you a small, guilty lift. At last there is a reason to look inside.
     task: Study a zip, a hinge or a pen until you could explain it to a six-year-old.
   - id: curious-16
     insight: Choosing can take you ages, possibly because the research is the treat and deciding would bring it to an end.

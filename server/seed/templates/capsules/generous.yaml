@@ -6,7 +6,7 @@ entries:
     insight: Wherever you go, you seem to see things that would be perfect for someone else. It is like walking round with a small crowd.
     task: Spot one thing today that is perfect for you, and simply note what it was.
   - id: generous-03
-    insight: “It’s on my way” may be your most frequent fib. Your way has been known to include the far side of town.
+    insight: “It’s on my way” could be your most frequent fib. Your way has been known to include the far side of town.
     task: When you are next thanked, try “I was glad to” in place of “it was nothing”.
   - id: generous-04
     insight: Cooking for two, you probably make enough for six. Some part of you is always expecting travellers.
@@ -15,17 +15,17 @@ entries:
     insight: At other people’s parties you are apt to end up holding a tea towel. Being a guest can feel like being left out of something.
     task: Let someone do a small thing for you from start to finish, with your hands in your lap.
   - id: generous-06
-    insight: Mention a problem near you and it may get adopted. Some people were only taking theirs for a walk.
+    insight: A problem mentioned near you is liable to get adopted. Some people were only taking theirs for a walk.
     task: Ask “Do you want a hand, or just a moan?” before you offer anything.
   - id: generous-07
     insight: Your books and dishes might be scattered over a dozen homes by now. You have a sort of empire.
     task: Recall something you lent and never saw again, and formally make it a present, in your head.
   - id: generous-08
-    insight: “You two have to meet” could be one of your happiest sentences. There may be friendships going about that you made by hand.
+    insight: “You two have to meet” is perhaps one of your happiest sentences. There may be friendships going about that you made by hand.
     task: Count the people who know each other because of you.
   - id: generous-09
     insight: Asked what you would like, you may find that you have everyone else’s answer ready and your own still in the post.
-    task: List three small things you want that are of no use to anybody else.
+    task: List three things you want that are of no use to anybody else.
   - id: generous-10
     insight: You tend to promise time as though next week were a much larger country than this one.
     task: Answer one request today with “Let me look and come back to you”.
@@ -45,7 +45,7 @@ entries:
     insight: Perhaps your bag holds tissues, a charger and something to eat, none of them meant for you.
     task: Use one of your own supplies on yourself today.
   - id: generous-16
-    insight: A chore of your own can wait for months. The same chore, if it were a friend’s, you would likely have done by lunch.
+    insight: A chore of your own can wait for months. The same chore, if it were a friend’s, you would likely have done on the spot.
     task: Pretend that a friend has asked you for help with your oldest errand, and give it four minutes.
   - id: generous-17
     insight: People who always seem to have plenty to give are seldom asked if they are short. You might look like a shop that never closes.
@@ -58,7 +58,7 @@ entries:
     task: 'Put an end time on one offer today: “I’ve got ten minutes, and they’re yours”.'
   - id: generous-20
     insight: Watching someone struggle with a knot can make your fingers twitch. Leaving them to it may be the costliest thing you give.
-    task: Count slowly to twenty before stepping in, and see how far they get.
+    task: Remember one thing you were left to work out for yourself, and how it felt when it came loose.
   - id: generous-21
     insight: A friend’s good news can make your whole day, as if some of it had been delivered to your house by mistake.
     task: Congratulate someone a second time, for a thing everyone else has stopped mentioning.

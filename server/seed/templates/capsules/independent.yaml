@@ -1,19 +1,19 @@
 entries:
   - id: independent-01
-    insight: A cancelled plan may give you a flicker of joy, even when you like the person. An evening has been returned in perfect condition.
+    insight: A cancelled plan can give you a flicker of joy, even when you like the person. An evening has been returned in perfect condition.
     task: Claim four minutes today that nobody knows about, and do as you please with them.
   - id: independent-02
     insight: You would possibly rather walk an extra mile than ask the way. It does mean that you know a lot of towns unusually well.
-    task: Ask someone a small question that you could have worked out alone.
+    task: Ask someone a question that you could have worked out alone.
   - id: independent-03
-    insight: People may tend to hear about your big decisions in the past tense.
+    insight: People tend to hear about your big decisions in the past tense.
     task: Mention to one person something that you are still making up your mind about.
   - id: independent-04
     insight: Once everyone says that you will love a thing, it can take you about five years to go near it.
     task: Give three minutes to something you avoided because it was popular. You are free to hate it.
   - id: independent-05
     insight: Being told to do what you were just about to do might be enough to put you off it entirely.
-    task: If it happens today, carry on regardless, and privately note that you thought of it first.
+    task: Do one two-minute job right now, before anybody has the chance to suggest it. This doesn’t count.
   - id: independent-06
     insight: Your favourite company could be someone in the next room, getting on with something else.
     task: Tell a person who is easy to be silent with that you count this as a talent.
@@ -45,7 +45,7 @@ entries:
     insight: When all the heads are nodding, yours may stay still. Somebody else in the room is often relieved to see it.
     task: Find one matter on which you agree with nearly everybody, and enjoy the novelty.
   - id: independent-16
-    insight: A favour can sit on you like a borrowed coat. You might return it so promptly that the lender feels slightly snubbed.
+    insight: A favour can feel to you like a hot plate. You might hand it back so promptly that the giver feels slightly snubbed.
     task: Thank someone for a past kindness, and offer nothing at all in exchange.
   - id: independent-17
     insight: On a bad day you tend to go to ground like a cat, and reappear when there is nothing left to see.

@@ -1,6 +1,6 @@
 entries:
   - id: playful-01
-    insight: Solemn occasions may be dangerous for you. The more a room requires a straight face, the funnier the squeak of someone’s shoe.
+    insight: Solemn occasions can be dangerous for you. The more a room requires a straight face, the funnier the squeak of someone’s shoe.
     task: Recall the worst moment at which you ever got the giggles, and remind whoever was with you.
   - id: playful-02
     insight: A sock is rarely just put in the basket, with you. It is more likely thrown from the doorway, with the championship at stake.
@@ -16,19 +16,19 @@ entries:
     task: Write a short, fair character reference for an object you use daily.
   - id: playful-06
     insight: A sincere compliment can have you reaching for a joke like someone grabbing a towel.
-    task: If something nice is said to you today, try “thank you” and then three seconds of nothing.
+    task: Recall the last compliment you batted away, and give it ten seconds of being true.
   - id: playful-07
     insight: Teasing might be your highest honour. With people you don’t much like, you are perfectly polite.
     task: Tell someone you often tease one thing you admire, and let them wonder what has come over you.
   - id: playful-08
-    insight: Your best ideas may arrive disguised as the stupid suggestion. Everyone laughs, and then someone says “hang on”.
-    task: Think up the three worst solutions to a small problem, and search them for a usable part.
+    insight: Your best ideas often arrive disguised as the stupid suggestion. Everyone laughs, and then someone says “hang on”.
+    task: Think up the three worst solutions to a problem of yours, and search them for a usable part.
   - id: playful-09
     insight: Alone, you quite possibly sing about what you are doing. The work is uneven, but “Where Are My Other Shoes” has its admirers.
     task: Give the next thing you do a four-line theme tune, aloud or otherwise.
   - id: playful-10
     insight: When a room goes tense, you tend to find the remark that lets everyone breathe. It looks like mucking about and takes a safecracker’s ear.
-    task: Think back to one moment you rescued with a laugh, and take a small private bow.
+    task: Think back to one moment you rescued with a laugh, and take a private bow.
   - id: playful-11
     insight: On days when you aren’t funny, people may ask what is wrong. It can be hard to get a night off from being good company.
     task: Let one opening for a joke go past today, and watch what the conversation does instead.
@@ -48,7 +48,7 @@ entries:
     insight: Some of the truest things you have ever said were probably said in a silly voice, so that they could be returned if they didn’t fit.
     task: Take one thing you recently half joked, and say it to yourself in your own accent.
   - id: playful-17
-    insight: Winning may interest you less than keeping the game going. You have been known to change the rules to help whoever is about to give up.
+    insight: Winning seems to interest you less than keeping the game going. You have been known to change the rules to help whoever is about to give up.
     task: Start a game that takes one message, such as a film plot told badly for someone to guess.
   - id: playful-18
     insight: Organised fun can leave you cold. Yours tends to break out at the back, during the instructions.

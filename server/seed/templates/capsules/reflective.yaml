@@ -3,7 +3,7 @@ entries:
     insight: The perfect reply tends to reach you a day or two late, beautifully made, when everyone has gone home.
     task: Deliver one anyway. Begin with “I’ve been thinking about what you said”.
   - id: reflective-02
-    insight: You may not know whether you enjoyed something until you have been home a while and had it developed.
+    insight: Your days are like old camera film. You often can’t tell what you have got until it has spent some time in the dark.
     task: Pick an event from last week, and write down what you now think of it.
   - id: reflective-03
     insight: Staring out of the window could be the busiest part of your day. It is unfortunate that it looks so much like being available.
@@ -12,7 +12,7 @@ entries:
     insight: Perhaps you rehearse conversations so fully, doing both voices, that the real person seems to be getting their lines wrong.
     task: Note one thing somebody says today that you could never have scripted for them.
   - id: reflective-05
-    insight: A two-line message from you may be all that survives of five paragraphs. The reader sees the spoon and never the tree.
+    insight: A two-line message from you is sometimes all that survives of five paragraphs. The reader sees the spoon and never the tree.
     task: Send one unimportant message exactly as it first comes out.
   - id: reflective-06
     insight: In a group, you might speak once, near the end. It is often the sentence that people repeat afterwards.
@@ -21,7 +21,7 @@ entries:
     insight: “How are you?” can be a hard question if you are inclined to check.
     task: Answer it properly for yourself, in a sentence that you could not have written yesterday.
   - id: reflective-08
-    insight: You are probably one of those who sit through the credits. It seems abrupt to go straight from a whole world to finding your coat.
+    insight: You are probably one of those who sit through the credits. It seems abrupt to go straight from a whole world to finding the exit.
     task: When something ends today, leave one empty minute before you start the next thing.
   - id: reflective-09
     insight: A remark you made years ago may still come up for review at night. You are very likely the only surviving member of that committee.
@@ -54,7 +54,7 @@ entries:
     insight: Understanding exactly why you put something off can be so satisfying that it almost replaces doing it.
     task: Do the first two minutes of that thing, and leave the reasons for later.
   - id: reflective-19
-    insight: Small talk may tire you more than large talk. You could do mortality for hours, but parking takes it out of you.
+    insight: Small talk seems to tire you more than large talk. You could do mortality for hours, but parking takes it out of you.
     task: Take one remark about the weather today and ask what weather they loved as a child.
   - id: reflective-20
     insight: When you apologise, it is likely to be accurate. You have been over the ground and can say precisely where you trod.

@@ -6,14 +6,14 @@ entries:
     insight: Perhaps you have one particular mug, and the others are for emergencies. Having found what works, you see no reason to hold auditions.
     task: Pick out the thing you have used daily for longest, and work out its years of service.
   - id: steady-03
-    insight: Arriving ten minutes early may have given you a private collection of empty rooms, which the late have never seen.
+    insight: Arriving ten minutes early has likely given you a private collection of empty rooms, which the late have never seen.
     task: Next time you are ready too soon today, leave the spare minutes unfilled and see what goes on in them.
   - id: steady-04
     insight: 'Much of your best work may consist of things that never happened: the key that wasn’t lost, the milk that didn’t run out.'
-    task: Name one small disaster you prevented this week, and give it a newspaper headline.
+    task: Name one disaster you prevented this week, and give it a newspaper headline.
   - id: steady-05
     insight: A change of plan can annoy you even when the new plan is better. You had already moved into the old one and put up shelves.
-    task: Swap the order of two small things today, and time how long it feels wrong.
+    task: Swap the order of two habits today, and time how long it feels wrong.
   - id: steady-06
     insight: When something goes crash, heads may well turn your way. People are reading your face to find out how bad it is.
     task: Think whose face you check at such moments. Tell them, if you feel like it.
@@ -30,10 +30,10 @@ entries:
     insight: Your “let me check” can sound lukewarm beside other people’s “definitely!” It tends to be the one that turns up with a ladder.
     task: When you next agree to something you are pleased about, say the pleased part aloud too.
   - id: steady-11
-    insight: Some of your friendships may have lasted simply because you never took a long silence for an ending.
+    insight: Some of your friendships seem to have lasted simply because you never took a long silence for an ending.
     task: Send an old friend one line that picks up exactly where you left off.
   - id: steady-12
-    insight: Calm can be a convincing coat. On your hardest days you might look so much like yourself that nobody thinks to ask.
+    insight: Calm can be too good a disguise. On your hardest days you might look so much like yourself that nobody thinks to ask.
     task: Tell someone about one thing that took more out of you than it appeared to.
   - id: steady-13
     insight: Where others see a thing to replace, you are apt to see one loose screw and another five years.
@@ -48,7 +48,7 @@ entries:
     insight: Rest, in your system, probably comes after everything is done. Everything has yet to be done on any day in recorded history.
     task: Sit for three minutes in full view of something unfinished.
   - id: steady-17
-    insight: Your affection may look a lot like logistics. “Have you got your keys?” can be a fairly passionate remark.
+    insight: Your affection tends to look a lot like logistics. “Have you got your keys?” can be a fairly passionate remark.
     task: 'Add the reason to one practical message today: “because I like you” will do.'
   - id: steady-18
     insight: It could be that you read the instructions, count the screws and only then begin. Yours is the shelf that is still up.
@@ -64,7 +64,7 @@ entries:
     task: On tonight’s last look round, add one stop just to see something you like.
   - id: steady-22
     insight: In a room full of excitement, you are often the one asking how everyone gets home. It is your way of taking the idea seriously.
-    task: When you next hear a plan, say what you like about it before you ask how it will work.
+    task: Think of the last plan you raised a snag about, and tell its owner what you liked in it.
   - id: steady-23
     insight: You tend to remember what was actually agreed, which can be lonely among people who were only thinking aloud.
     task: Finish “One day I might…” out loud, with something you have no intention of arranging.

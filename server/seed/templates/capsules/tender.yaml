@@ -1,9 +1,9 @@
 entries:
   - id: tender-01
-    insight: You can probably tell from “hello” that something is wrong. The rest of the call is waiting kindly until they are ready to say.
+    insight: You can probably tell from “hello” that something is wrong. Then you talk about the weather for as long as it takes them to be ready.
     task: Listen for someone who sounds happier than usual today, and ask about that.
   - id: tender-02
-    insight: A full stop at the end of “OK” may occupy you for an hour. The sender, meanwhile, was holding a sandwich.
+    insight: A full stop at the end of “OK” can occupy you for an hour. The sender, meanwhile, was holding a sandwich.
     task: Reread one curt message in the voice of someone fond of you and in a hurry.
   - id: tender-03
     insight: Perhaps you feel sorry for the last banana, or a glove left on a railing. Your sympathy has never checked whether a thing qualifies.
@@ -15,7 +15,7 @@ entries:
     insight: Other people’s moods can cling to you like bonfire smoke. You get home and find it in your hair.
     task: Name what you are feeling right now, then ask whose it was first.
   - id: tender-06
-    insight: 'It may be kindness that makes you cry, more than sadness: a crowd cheering the slowest runner can finish you off.'
+    insight: 'It is often kindness that makes you cry, more than sadness: a crowd cheering the slowest runner can finish you off.'
     task: Think of the last thing that put a lump in your throat, and tell one person about it.
   - id: tender-07
     insight: You might wrap a complaint so carefully that the other person thanks you and never finds it.
@@ -31,7 +31,7 @@ entries:
     task: Copy out one of the nine, and put it where you will see it tonight.
   - id: tender-11
     insight: Strangers may tell you things, then look surprised and say they don’t know why they told you that. Something in your face left the gate open.
-    task: Offer one small true thing about your own day before asking about anyone else’s.
+    task: Offer one true thing about your own day before asking about anyone else’s.
   - id: tender-12
     insight: When someone is about to be humiliated in a film, you might have to go and see about something in the kitchen.
     task: Treat yourself to three minutes of a scene, page or song in which everything goes well.
@@ -52,12 +52,12 @@ entries:
     task: Send someone “Thinking of you, no reply needed”.
   - id: tender-18
     insight: The voice you use for a friend who has slipped up is probably lovely. You may seldom have been on the receiving end of it.
-    task: At your next small mistake, say what you would say to them, using your own name.
+    task: At your next slip, say what you would say to them, using your own name.
   - id: tender-19
     insight: A snail on the pavement can make you late. It is hard to walk on once you have seen it from the snail’s side.
     task: Find the smallest living thing near you, and watch how its day is going.
   - id: tender-20
-    insight: Two people being frosty across a table may wear you out more than it does either of them.
+    insight: Two people being frosty across a table can wear you out more than it does either of them.
     task: Think of one disagreement that isn’t yours, and picture handing it back to its owners.
   - id: tender-21
     insight: You might know people’s handwriting, footsteps and coughs by heart. They have no idea how thoroughly they have been learnt.
