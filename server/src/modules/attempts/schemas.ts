@@ -93,10 +93,8 @@ export const explanationSchema = z
   })
   .openapi('Explanation');
 
-export type Answer = z.infer<typeof answerSchema>;
 export type AttemptSubmission = z.infer<typeof attemptSubmissionSchema>;
 export type Attempt = z.infer<typeof attemptSchema>;
 export type AttemptQuery = z.infer<typeof attemptQuerySchema>;
-export type AttemptPage = z.infer<typeof attemptPageSchema>;
 export type AttemptComparison = z.infer<typeof attemptComparisonSchema>;
 export type Explanation = z.infer<typeof explanationSchema>;

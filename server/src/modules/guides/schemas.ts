@@ -9,7 +9,7 @@ const strengthEvidenceSchema = z
   .object({trait: traitSchema, choiceLabel: z.string()})
   .openapi('StrengthEvidence');
 
-export const guideSchema = z
+const guideSchema = z
   .object({
     id: z.uuid(),
     attemptId: z.uuid(),

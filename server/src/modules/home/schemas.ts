@@ -14,6 +14,14 @@ const setResultSchema = z
   })
   .openapi('SetResult');
 
+const unfinishedAttemptSchema = z
+  .object({
+    attemptId: z.uuid(),
+    setIndex: setIndexSchema,
+    status: z.enum(['submitted', 'failed']),
+  })
+  .openapi('UnfinishedAttempt');
+
 const pillProgressSchema = z
   .object({
     id: pillIdSchema,
@@ -22,6 +30,9 @@ const pillProgressSchema = z
     setResults: z
       .array(setResultSchema)
       .describe('The newest result of each played set, by set index.'),
+    unfinishedAttempts: z
+      .array(unfinishedAttemptSchema)
+      .describe('The newest attempt of each set, where it has no card yet.'),
   })
   .openapi('PillProgress');
 
@@ -35,6 +46,5 @@ export const homeSchema = z
   })
   .openapi('Home');
 
-export type SetResult = z.infer<typeof setResultSchema>;
 export type PillProgress = z.infer<typeof pillProgressSchema>;
 export type Home = z.infer<typeof homeSchema>;

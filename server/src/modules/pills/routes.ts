@@ -7,7 +7,11 @@ export const listPillsRoute = createRoute({
   method: 'get',
   path: '/pills',
   responses: {
-    200: describeJsonResponse(pillListSchema, 'Every pill with its sets.'),
+    200: describeJsonResponse(
+      pillListSchema,
+      'Every pill with its sets. Carries an ETag.',
+    ),
+    304: {description: 'If-None-Match matches the ETag.'},
     ...errorResponses,
   },
 });

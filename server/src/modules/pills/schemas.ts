@@ -1,25 +1,5 @@
 import {z} from '@hono/zod-openapi';
-
-const PILL_IDS = [
-  'love',
-  'career',
-  'money',
-  'mind',
-  'friendship',
-  'family',
-  'purpose',
-  'creativity',
-] as const;
-const TRAITS = [
-  'steady',
-  'curious',
-  'bold',
-  'tender',
-  'playful',
-  'reflective',
-  'independent',
-  'generous',
-] as const;
+import {PILL_IDS, TRAITS} from '../../content/index.ts';
 
 export const pillIdSchema = z.enum(PILL_IDS).openapi('PillId');
 export const traitSchema = z.enum(TRAITS).openapi('Trait');
@@ -29,7 +9,7 @@ const choiceSchema = z
   .object({id: z.string(), label: z.string(), traits: z.array(traitSchema)})
   .openapi('Choice');
 
-export const questionSchema = z
+const questionSchema = z
   .object({
     id: z.string(),
     scenario: z.string(),
@@ -76,3 +56,4 @@ export const illustrationsSchema = z
 
 export type Pill = z.infer<typeof pillSchema>;
 export type PillList = z.infer<typeof pillListSchema>;
+export type Question = z.infer<typeof questionSchema>;

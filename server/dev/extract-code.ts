@@ -1,0 +1,3 @@
+export function extractCode(text: string | undefined): string | undefined {
+  return text?.match(/\b\d{6}\b/)?.[0];
+}

@@ -1,0 +1,30 @@
+import pg from 'pg';
+import {StartupError} from '../startup.ts';
+import {CONNECTION_TIMEOUT_MS} from './database.ts';
+
+/** Runs `callback` on a connection of its own, outside the pool. */
+export async function runWithConnection<Result>(
+  databaseUrl: string,
+  callback: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
+        'Start the database server, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.',
+    );
+  });
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Throws a StartupError that says what to set when the database is unreachable. */
+export async function checkConnection(databaseUrl: string): Promise<void> {
+  await runWithConnection(databaseUrl, client => client.query('select 1'));
+}

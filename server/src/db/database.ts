@@ -1,0 +1,53 @@
+import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type {Logger} from 'pino';
+
+export const CONNECTION_TIMEOUT_MS = 5_000;
+
+export type Database = NodePgDatabase & {$client: pg.Pool};
+export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+export type QueryExecutor = Database | Transaction;
+
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  // Without listeners, a dropped connection, idle or in use, ends the process.
+  pool.on('error', error =>
+    logger.debug({err: error}, 'Idle database connection discarded'),
+  );
+  pool.on('connect', client => {
+    client.on('error', error =>
+      logger.warn({err: error}, 'Database connection lost'),
+    );
+  });
+  return drizzle({client: pool, casing: 'snake_case'});
+}
+
+/**
+ * Builds a query once per database instead of once per request. The query runs
+ * on the pool, so it cannot take part in a transaction.
+ */
+export function definePreparedQuery<Query>(
+  prepareQuery: (database: Database) => Query,
+): (database: Database) => Query {
+  const queries = new WeakMap<Database, Query>();
+  return database => {
+    let query = queries.get(database);
+    if (!query) {
+      query = prepareQuery(database);
+      queries.set(database, query);
+    }
+    return query;
+  };
+}
+
+/** Returns the row of a statement that always yields exactly one. */
+export function getSingleRow<Row>(rows: Row[]): Row {
+  const [row] = rows;
+  if (row === undefined || rows.length > 1) {
+    throw new Error(`Expected 1 row, received ${rows.length}`);
+  }
+  return row;
+}

@@ -1,0 +1,212 @@
+import {and, eq, sql} from 'drizzle-orm';
+import type {Catalog} from '../../catalog/catalog.ts';
+import type {Clock} from '../../clock.ts';
+import {
+  composeCard,
+  InvalidAnswersError,
+  resolveAnswers,
+  type PillId,
+  type PlayedSet,
+} from '../../content/index.ts';
+import {definePreparedQuery} from '../../db/database.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {
+  getGenerationStatus,
+  getJobDeadline,
+  hasGenerationFailed,
+} from '../../generation/generation-jobs.ts';
+import {ApiError} from '../../http/errors.ts';
+import {enqueueJob} from '../../jobs/job-queue.ts';
+import {coversPill, isFreeSet} from '../entitlements/access.ts';
+import type {UserContext} from '../users/user-context.ts';
+import {buildCard, getPlayedSet, storeCard} from './cards.ts';
+import {generateCardJob} from './jobs.ts';
+import {getAttempt, type AttemptSummary} from './queries.ts';
+import type {Attempt, AttemptSubmission} from './schemas.ts';
+import {attempts, type StoredCard} from './tables.ts';
+
+const insertAttemptWithCard = definePreparedQuery(database =>
+  database
+    .insert(attempts)
+    .values({
+      id: sql.placeholder('id'),
+      userId: sql.placeholder('userId'),
+      pillId: sql.placeholder('pillId'),
+      setIndex: sql.placeholder('setIndex'),
+      setRevision: sql.placeholder('setRevision'),
+      answers: sql.placeholder('answers'),
+      startedAt: sql.placeholder('startedAt'),
+      submittedAt: sql.placeholder('submittedAt'),
+      card: sql.placeholder('card'),
+    })
+    .onConflictDoNothing()
+    .prepare('insert_attempt_with_card'),
+);
+
+export function serializeAttempt(
+  {id, pillId, setIndex, submittedAt, card, generationDeadline}: AttemptSummary,
+  clock: Clock,
+): Attempt {
+  const status = getGenerationStatus(
+    card,
+    generationDeadline,
+    clock.getCurrentTime(),
+  );
+  return {
+    id,
+    pillId,
+    setIndex,
+    submittedAt: submittedAt.toISOString(),
+    status: status === 'pending' ? 'submitted' : status,
+    card: card && {id, attemptId: id, ...card},
+  };
+}
+
+function validateSubmission(
+  {catalog, entitlements}: UserContext,
+  submission: AttemptSubmission,
+): PlayedSet {
+  const {pillId, setIndex} = submission;
+  // An ended entitlement counts, because the answers may predate its end.
+  if (!isFreeSet(setIndex) && !coversPill(entitlements, pillId)) {
+    throw new ApiError(
+      'content_locked',
+      `Set ${setIndex} of pill "${pillId}" is locked.`,
+    );
+  }
+  const playedSet = getPlayedSet(catalog, submission);
+  try {
+    resolveAnswers(playedSet);
+  } catch (error) {
+    throw error instanceof InvalidAnswersError
+      ? new ApiError('answers_invalid', error.message)
+      : error;
+  }
+  return playedSet;
+}
+
+function buildTemplateCard(
+  catalog: Catalog,
+  pillId: PillId,
+  playedSet: PlayedSet,
+  now: Date,
+): StoredCard {
+  return buildCard(
+    playedSet,
+    composeCard(catalog.templates, pillId, playedSet),
+    'template',
+    now,
+  );
+}
+
+function capTimestamp(timestamp: string, maximum: Date): Date {
+  return new Date(Math.min(Date.parse(timestamp), maximum.getTime()));
+}
+
+export async function submitAttempt(
+  dependencies: Dependencies,
+  userContext: UserContext,
+  attemptId: string,
+  submission: AttemptSubmission,
+): Promise<AttemptSummary> {
+  const {clock, database, jobQueue} = dependencies;
+  const {catalog, user} = userContext;
+  const playedSet = validateSubmission(userContext, submission);
+  const now = clock.getCurrentTime();
+  const submittedAt = capTimestamp(submission.submittedAt, now);
+  const startedAt = capTimestamp(submission.startedAt, submittedAt);
+  const generationDeadline = getJobDeadline(dependencies, user);
+  const values = {
+    ...submission,
+    id: attemptId,
+    userId: user.id,
+    startedAt,
+    submittedAt,
+    generationDeadline,
+  };
+
+  if (generationDeadline) {
+    await database.transaction(async transaction => {
+      const {rowCount} = await transaction
+        .insert(attempts)
+        .values(values)
+        .onConflictDoNothing();
+      if (rowCount === 1) {
+        await enqueueJob(
+          jobQueue,
+          generateCardJob,
+          {attemptId, deadline: generationDeadline.toISOString()},
+          transaction,
+        );
+      }
+    });
+  } else {
+    const attempt = {
+      ...values,
+      card: buildTemplateCard(catalog, submission.pillId, playedSet, now),
+    };
+    const {rowCount} = await insertAttemptWithCard(database).execute(attempt);
+    if (rowCount === 1) {
+      return attempt;
+    }
+  }
+  return getAttempt(database, user.id, attemptId);
+}
+
+export async function createTemplateCard(
+  {clock, database}: Dependencies,
+  {catalog, user}: UserContext,
+  attemptId: string,
+): Promise<AttemptSummary> {
+  const attempt = await getAttempt(database, user.id, attemptId);
+  if (attempt.card) {
+    return attempt;
+  }
+  const card = buildTemplateCard(
+    catalog,
+    attempt.pillId,
+    getPlayedSet(catalog, attempt),
+    clock.getCurrentTime(),
+  );
+  await storeCard(database, attemptId, card);
+  return getAttempt(database, user.id, attemptId);
+}
+
+export async function retryAttempt(
+  dependencies: Dependencies,
+  userContext: UserContext,
+  attemptId: string,
+): Promise<AttemptSummary> {
+  const {clock, database, jobQueue} = dependencies;
+  const {user} = userContext;
+  const generationDeadline = getJobDeadline(dependencies, user);
+  if (!generationDeadline) {
+    return createTemplateCard(dependencies, userContext, attemptId);
+  }
+  const hasFailed = hasGenerationFailed(
+    attempts.card,
+    attempts.generationDeadline,
+    clock.getCurrentTime(),
+  );
+  await database.transaction(async transaction => {
+    const {rowCount} = await transaction
+      .update(attempts)
+      .set({generationDeadline})
+      .where(
+        and(
+          eq(attempts.id, attemptId),
+          eq(attempts.userId, user.id),
+          hasFailed,
+        ),
+      );
+    if (rowCount === 1) {
+      await enqueueJob(
+        jobQueue,
+        generateCardJob,
+        {attemptId, deadline: generationDeadline.toISOString()},
+        transaction,
+      );
+    }
+  });
+  return getAttempt(database, user.id, attemptId);
+}

@@ -1,0 +1,65 @@
+import {PILL_IDS, SET_INDEXES, type TopTraits} from '../../content/index.ts';
+import type {Database} from '../../db/database.ts';
+import type {AttemptRow} from './tables.ts';
+
+type NewestAttempt = Pick<
+  AttemptRow,
+  'id' | 'pillId' | 'setIndex' | 'submittedAt' | 'generationDeadline'
+>;
+type GeneratedAttempt = NewestAttempt & {title: string; traits: TopTraits};
+type UnfinishedAttempt = NewestAttempt & {title: null; traits: null};
+
+export interface SetProgress {
+  /** The newest generated attempt of each played set, newest first. */
+  results: GeneratedAttempt[];
+  /** The newest attempt of each set, where that attempt has no card. */
+  unfinishedAttempts: UnfinishedAttempt[];
+}
+
+// One index probe per set, so the cost does not grow with the number of results.
+const SELECT_NEWEST_ATTEMPTS = `
+  select id, pill_id as "pillId", set_index as "setIndex",
+    submitted_at as "submittedAt", generation_deadline as "generationDeadline",
+    card->>'title' as title, card->'traits' as traits
+  from (
+    select result.*
+    from unnest('{${PILL_IDS.join()}}'::text[]) as pills (id)
+    cross join unnest('{${SET_INDEXES.join()}}'::int[]) as sets (index)
+    cross join lateral (
+      select * from attempts
+      where user_id = $1 and pill_id = pills.id and set_index = sets.index
+        and card is not null
+      order by submitted_at desc, sequence_number desc
+      limit 1
+    ) as result
+    union all (
+      select distinct on (pill_id, set_index) * from attempts
+      where user_id = $1 and card is null
+      order by pill_id, set_index, submitted_at desc, sequence_number desc
+    )
+  ) as newest
+  order by submitted_at desc, sequence_number desc`;
+
+export async function getSetProgress(
+  database: Database,
+  userId: string,
+): Promise<SetProgress> {
+  const {rows} = await database.$client.query<
+    GeneratedAttempt | UnfinishedAttempt
+  >({
+    name: 'select_newest_attempts',
+    text: SELECT_NEWEST_ATTEMPTS,
+    values: [userId],
+  });
+  const isNewestOfSet = (attempt: NewestAttempt): boolean =>
+    attempt ===
+    rows.find(
+      row => row.pillId === attempt.pillId && row.setIndex === attempt.setIndex,
+    );
+  return {
+    results: rows.filter(row => row.title !== null),
+    unfinishedAttempts: rows
+      .filter(row => row.title === null)
+      .filter(isNewestOfSet),
+  };
+}

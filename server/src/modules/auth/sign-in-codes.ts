@@ -1,0 +1,115 @@
+import {createHmac, randomInt} from 'node:crypto';
+import {eq} from 'drizzle-orm';
+import type {Transaction} from '../../db/database.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/errors.ts';
+import {enforceRateLimit} from '../../http/rate-limits.ts';
+import {composeCodeEmail} from './code-email.ts';
+import {signInCodes} from './tables.ts';
+
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_FAILURE_COUNT = 5;
+
+const REJECTION_MESSAGES = {
+  code_invalid: 'The code is incorrect.',
+  code_expired: `The code is older than ${CODE_LIFETIME_MINUTES} minutes. Request a new one.`,
+  code_locked: `The code is locked after ${MAX_FAILURE_COUNT} incorrect tries. Request a new one.`,
+};
+
+type CodeRejection = keyof typeof REJECTION_MESSAGES;
+
+function computeKeyedHash(secret: string, ...values: string[]): string {
+  return createHmac('sha256', secret)
+    .update(JSON.stringify(values))
+    .digest('base64url');
+}
+
+export async function sendCode(
+  dependencies: Dependencies,
+  email: string,
+  clientIp: string,
+): Promise<void> {
+  const {authSecret, clock, database, mailer, rateLimiters} = dependencies;
+  const emailHash = computeKeyedHash(authSecret, email);
+  await enforceRateLimit(rateLimiters.codesPerIp, clientIp);
+  await enforceRateLimit(rateLimiters.codesPerAddress, emailHash);
+
+  // Sent before it is stored, so that a failed delivery leaves the previous code valid.
+  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    await mailer.sendMail(composeCodeEmail(email, code, CODE_LIFETIME_MINUTES));
+  } catch (error) {
+    await rateLimiters.codesPerAddress.reward(emailHash);
+    throw new ApiError(
+      'service_unavailable',
+      'The e-mail could not be sent. Retry shortly.',
+      {cause: error},
+    );
+  }
+
+  const values = {
+    codeHash: computeKeyedHash(authSecret, email, code),
+    expiresAt: new Date(
+      clock.getCurrentTime().getTime() + CODE_LIFETIME_MINUTES * 60_000,
+    ),
+    failureCount: 0,
+  };
+  await database
+    .insert(signInCodes)
+    .values({emailHash, ...values})
+    .onConflictDoUpdate({target: signInCodes.emailHash, set: values});
+}
+
+/** Returns a rejection instead of throwing it, so that the failure count is committed. */
+async function checkCode(
+  transaction: Transaction,
+  emailHash: string,
+  codeHash: string,
+  now: Date,
+): Promise<CodeRejection | null> {
+  const matchesEmail = eq(signInCodes.emailHash, emailHash);
+  const [storedCode] = await transaction
+    .select()
+    .from(signInCodes)
+    .where(matchesEmail)
+    .for('update');
+  if (!storedCode) {
+    return 'code_invalid';
+  }
+  if (storedCode.failureCount >= MAX_FAILURE_COUNT) {
+    return 'code_locked';
+  }
+  if (storedCode.expiresAt <= now) {
+    return 'code_expired';
+  }
+  if (storedCode.codeHash !== codeHash) {
+    const failureCount = storedCode.failureCount + 1;
+    await transaction
+      .update(signInCodes)
+      .set({failureCount})
+      .where(matchesEmail);
+    return failureCount >= MAX_FAILURE_COUNT ? 'code_locked' : 'code_invalid';
+  }
+  await transaction.delete(signInCodes).where(matchesEmail);
+  return null;
+}
+
+/** Deletes the address's code if `code` matches it, and throws otherwise. */
+export async function consumeCode(
+  {authSecret, clock, database, rateLimiters}: Dependencies,
+  {email, code}: {email: string; code: string},
+  clientIp: string,
+): Promise<void> {
+  await enforceRateLimit(rateLimiters.verificationsPerIp, clientIp);
+  const rejection = await database.transaction(transaction =>
+    checkCode(
+      transaction,
+      computeKeyedHash(authSecret, email),
+      computeKeyedHash(authSecret, email, code),
+      clock.getCurrentTime(),
+    ),
+  );
+  if (rejection) {
+    throw new ApiError(rejection, REJECTION_MESSAGES[rejection]);
+  }
+}

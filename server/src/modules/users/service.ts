@@ -1,0 +1,65 @@
+import {eq} from 'drizzle-orm';
+import type {Dependencies} from '../../dependencies.ts';
+import type {LanguageService} from '../../generation/language-service.ts';
+import {ApiError} from '../../http/errors.ts';
+import {enqueueJob} from '../../jobs/job-queue.ts';
+import {sessions} from '../auth/tables.ts';
+import {isConsentRequired} from './consent.ts';
+import {deleteUsersJob} from './jobs.ts';
+import type {User, UserUpdate} from './schemas.ts';
+import {users, type UserRow} from './tables.ts';
+
+export function serializeUser(
+  user: UserRow,
+  languageService: LanguageService | null,
+): User {
+  return {
+    id: user.id,
+    email: user.email,
+    createdAt: user.createdAt.toISOString(),
+    aiConsent: user.aiConsent,
+    isConsentRequired: isConsentRequired(user, languageService),
+    languageServiceProvider: languageService?.providerName ?? null,
+    reminderTime: user.reminderTime,
+    timezone: user.timezone,
+    deleteRequestedAt: user.deleteRequestedAt?.toISOString() ?? null,
+  };
+}
+
+export async function updateUser(
+  {clock, database, languageService}: Dependencies,
+  user: UserRow,
+  update: UserUpdate,
+): Promise<UserRow> {
+  if (Object.keys(update).length === 0) {
+    return user;
+  }
+  const changes: Partial<UserRow> = {...update};
+  if (update.aiConsent !== undefined) {
+    changes.consentConfirmedAt = clock.getCurrentTime();
+    changes.consentProvider = languageService?.providerName ?? null;
+  }
+  const [updatedUser] = await database
+    .update(users)
+    .set(changes)
+    .where(eq(users.id, user.id))
+    .returning();
+  if (!updatedUser) {
+    throw new ApiError('unauthorized', 'The user has been deleted.');
+  }
+  return updatedUser;
+}
+
+export async function requestUserDeletion(
+  {clock, database, jobQueue}: Dependencies,
+  userId: string,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    await transaction
+      .update(users)
+      .set({deleteRequestedAt: clock.getCurrentTime()})
+      .where(eq(users.id, userId));
+    await transaction.delete(sessions).where(eq(sessions.userId, userId));
+    await enqueueJob(jobQueue, deleteUsersJob, {}, transaction);
+  });
+}

@@ -1,0 +1,8 @@
+export {submitQuiz} from './quiz.ts';
+export type {TestClient} from './test-client.ts';
+export {TestClock} from './test-clock.ts';
+export {
+  createSignedInUser,
+  createTestLanguageService,
+  createTestServer,
+} from './test-server.ts';
