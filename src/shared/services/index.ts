@@ -1,6 +1,6 @@
 export type * from './appConfig';
 export type * from './audio';
-export type * from './billing';
+export * from './billing';
 export type * from './clipboard';
 export type * from './haptics';
 export type * from './keyValueStorage';

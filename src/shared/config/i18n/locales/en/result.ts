@@ -1,0 +1,46 @@
+export const result = {
+  title: 'Your result',
+  cardCaptions: {
+    love: 'In love, I am',
+    career: 'At work, I am',
+    money: 'With money, I am',
+    mind: 'In my mind, I am',
+    friendship: 'In friendship, I am',
+    family: 'In my family, I am',
+    purpose: 'In purpose, I am',
+    creativity: 'When I create, I am',
+  },
+  copiedText:
+    '{{caption}} {{title}}.\n\n{{portrait}}\n\n{{traits}}\nFrom Octavo',
+  share: 'Share as image',
+  shareError: 'We couldn’t make the image. Please try again.',
+  copy: 'Copy text',
+  copied: 'Copied',
+  openGuide: 'Open full guide',
+  openExplanation: 'Why this result?',
+  youChose: 'You chose',
+  quotedChoice: '“{{choiceLabel}}”',
+  explanation: {
+    title: 'Why this result',
+    traitsTitle: 'Your traits in this story',
+    scoringNote:
+      'Each choice gives two points to one trait and one point to another. Your top three shape the card.',
+    traitScore: '{{trait}}: {{score}}',
+    scenesTitle: 'Scene by scene',
+    symbolism: 'What the scene stood for',
+    interpretation: 'What it might suggest',
+  },
+  comparison: {
+    caption: 'Since you played on {{date}}',
+    noChangedChoice: 'You made every choice the same way.',
+    oneChangedChoice: 'You made one choice differently.',
+    changedChoices: 'You made {{changedCount}} choices differently.',
+    previousTitle: 'Last time you were {{title}}.',
+    addedTraits: 'New in your top three: {{traits}}.',
+    removedTraits: 'Stepping back: {{traits}}.',
+  },
+  history: {
+    title: 'Your {{pill}} results',
+    rowCaption: 'Set {{setIndex}} · {{date}}',
+  },
+} as const;

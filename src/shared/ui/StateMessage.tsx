@@ -1,0 +1,47 @@
+import type {FC, PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {
+  SpotIllustration,
+  type SpotIllustrationName,
+} from './art/SpotIllustration';
+import {Text} from './Text';
+import {spacing} from './theme';
+
+interface StateMessageProps extends PropsWithChildren {
+  illustration: SpotIllustrationName;
+  title: string;
+  message: string;
+}
+
+/** The illustrated body of an empty, offline, error or locked state. Children are its actions. */
+export const StateMessage: FC<StateMessageProps> = ({
+  illustration,
+  title,
+  message,
+  children,
+}) => (
+  <View aria-live="polite" style={styles.container}>
+    <SpotIllustration name={illustration} />
+    <Text role="heading" variant="title" isCentered style={styles.title}>
+      {title}
+    </Text>
+    <Text color="secondaryText" isCentered style={styles.message}>
+      {message}
+    </Text>
+    {children ? <View style={styles.actions}>{children}</View> : null}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.md,
+    gap: spacing.xs,
+  },
+  title: {marginTop: spacing.sm},
+  message: {maxWidth: 300},
+  actions: {minWidth: 200, marginTop: spacing.md, gap: spacing.xs},
+});

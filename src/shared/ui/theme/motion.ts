@@ -1,0 +1,1 @@
+export const durationsMs = {short: 150, medium: 250, long: 350} as const;
