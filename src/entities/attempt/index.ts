@@ -1,0 +1,10 @@
+export {formatTraits} from './lib/formatTraits';
+export {
+  cacheAttempt,
+  useAttemptHistoryQuery,
+  useAttemptQuery,
+  useExplanationQuery,
+} from './model/attemptQueries';
+export {ChoiceQuote} from './ui/ChoiceQuote';
+export {ReplayComparison} from './ui/ReplayComparison';
+export {ResultPage} from './ui/ResultPage';

@@ -1,0 +1,2 @@
+export {useAccess, useIsPillUnlocked} from './model/useAccess';
+export {PaywallRedirect} from './ui/PaywallRedirect';

@@ -1,0 +1,1 @@
+export {cacheGuideResult, useGuideQuery} from './model/guideQuery';

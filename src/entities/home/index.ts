@@ -1,0 +1,6 @@
+export {
+  getHomeQueryOptions,
+  HOME_QUERY_KEY,
+  refreshHome,
+  useHomeQuery,
+} from './model/homeQuery';

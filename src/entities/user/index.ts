@@ -1,0 +1,1 @@
+export {cacheUser, useUserQuery} from './model/userQuery';

@@ -1,0 +1,1 @@
+export {ListenControl} from './ui/ListenControl';

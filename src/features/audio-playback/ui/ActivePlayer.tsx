@@ -1,0 +1,53 @@
+import {useState, type FC} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useIsOnline} from '../../../shared/lib/useIsOnline';
+import {Text} from '../../../shared/ui';
+import {useAudioTrack} from '../hooks/useAudioTrack';
+import {PlaybackControls} from './PlaybackControls';
+import {PlayerBar} from './PlayerBar';
+
+interface ActivePlayerProps {
+  audioUrl: string;
+  title?: string;
+  onRetry: () => void;
+  onEnd?: () => void;
+}
+
+export const ActivePlayer: FC<ActivePlayerProps> = ({
+  audioUrl,
+  title,
+  onRetry,
+  onEnd,
+}) => {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  const status = useAudioTrack(audioUrl);
+  const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
+
+  const handleEnd = (isSuccessful: boolean): void =>
+    isSuccessful ? onEnd?.() : setHasPlaybackFailed(true);
+
+  if (status.phase === 'preparing') {
+    return (
+      <PlayerBar>
+        <Text aria-live="polite" variant="smallLabel">
+          {t('audio.preparing')}
+        </Text>
+      </PlayerBar>
+    );
+  }
+  if (status.phase === 'failed' || hasPlaybackFailed) {
+    return (
+      <PlayerBar
+        action={{icon: 'refresh', label: t('common.retry'), onPress: onRetry}}>
+        <Text role="alert" variant="small">
+          {t(isOnline ? 'audio.failed' : 'audio.offline')}
+        </Text>
+      </PlayerBar>
+    );
+  }
+  return (
+    <PlaybackControls track={status.track} title={title} onEnd={handleEnd} />
+  );
+};

@@ -1,0 +1,3 @@
+import type {WriteSender} from '../offline-queue';
+
+export const sendCapsuleDone: WriteSender = async () => {};

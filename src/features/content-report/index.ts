@@ -1,0 +1,2 @@
+export {sendReport} from './model/sendReport';
+export {AiSourceLabel} from './ui/AiSourceLabel';

@@ -1,0 +1,2 @@
+export {useOpenUrl} from './hooks/useOpenUrl';
+export {LegalLinks} from './ui/LegalLinks';

@@ -1,0 +1,2 @@
+export {GenerationProgress} from './ui/GenerationProgress';
+export {GenerationWait} from './ui/GenerationWait';

@@ -1,0 +1,1 @@
+export {CapsuleHistoryScreen} from './CapsuleHistoryScreen';

@@ -1,0 +1,1 @@
+export {CapsuleScreen} from './CapsuleScreen';

@@ -1,0 +1,1 @@
+export {GeneratingScreen} from './GeneratingScreen';

@@ -1,0 +1,8 @@
+import type {FC} from 'react';
+
+import type {RouteProps} from '../../shared/routes';
+import {Screen, ScreenHeader} from '../../shared/ui';
+
+export const PaywallScreen: FC<RouteProps<'Paywall'>> = () => (
+  <Screen header={<ScreenHeader />} />
+);

@@ -1,0 +1,1 @@
+export {ResultHistoryScreen} from './ResultHistoryScreen';

@@ -1,0 +1,1 @@
+export {SignInCodeScreen} from './SignInCodeScreen';

@@ -1,0 +1,83 @@
+import type {KeyValueStorage} from '../services';
+
+/** Part of every storage key. A release that changes a stored shape raises it and migrates. */
+const FORMAT_VERSION = 1;
+
+export type RecordCollection = 'queries' | 'drafts' | 'queue' | 'preferences';
+
+/**
+ * One user's JSON records on the phone. Each record has its own storage key, so an unreadable
+ * record affects no other and is never overwritten by one. Writes run in call order.
+ */
+export interface RecordStore {
+  /** Omits records that cannot be read or that `schema` rejects. */
+  readRecords<Value>(
+    collection: RecordCollection,
+    schema: {parse(value: unknown): Value},
+  ): Promise<Record<string, Value>>;
+  writeRecord(collection: RecordCollection, key: string, value: unknown): void;
+  removeRecord(collection: RecordCollection, key: string): void;
+  /** Ignores all later writes, then removes `collection`, or every collection when it is omitted. */
+  closeAndClear(collection?: RecordCollection): Promise<void>;
+}
+
+export function createRecordStore(
+  storage: KeyValueStorage,
+  userId: string,
+  onWriteError: () => void,
+): RecordStore {
+  const userPrefix = `users/${userId}/`;
+  let lastWrite = Promise.resolve();
+  let isClosed = false;
+
+  const getPrefix = (collection: RecordCollection): string =>
+    `${userPrefix}v${FORMAT_VERSION}/${collection}/`;
+
+  async function listKeys(prefix: string): Promise<string[]> {
+    const keys = await storage.getAllKeys();
+    return keys.filter(key => key.startsWith(prefix));
+  }
+
+  function scheduleWrite(write: () => Promise<void>): void {
+    if (!isClosed) {
+      lastWrite = lastWrite.then(write).catch(onWriteError);
+    }
+  }
+
+  return {
+    async readRecords(collection, schema) {
+      const prefix = getPrefix(collection);
+      const jsonByKey = await listKeys(prefix)
+        .then(keys => storage.getMany(keys))
+        .catch(() => ({}));
+      const entries = Object.entries(jsonByKey).flatMap(([key, json]) => {
+        try {
+          return [
+            [
+              key.slice(prefix.length),
+              schema.parse(JSON.parse(String(json))),
+            ] as const,
+          ];
+        } catch {
+          return [];
+        }
+      });
+      return Object.fromEntries(entries);
+    },
+    writeRecord(collection, key, value) {
+      scheduleWrite(() =>
+        storage.setItem(getPrefix(collection) + key, JSON.stringify(value)),
+      );
+    },
+    removeRecord(collection, key) {
+      scheduleWrite(() => storage.removeMany([getPrefix(collection) + key]));
+    },
+    async closeAndClear(collection) {
+      isClosed = true;
+      await lastWrite;
+      await storage.removeMany(
+        await listKeys(collection ? getPrefix(collection) : userPrefix),
+      );
+    },
+  };
+}
