@@ -9,7 +9,8 @@ const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 };
 const DEVELOPMENT_MODULE_PATTERN =
   /^(dev|e2e|server|test)\/|node_modules\/(react-native-web|react-dom)\//;
-const TEST_LOGIN_PATTERN = /[\w.-]+@octavo\.test/g;
+// Test logins are at example.com, as is the e-mail field's placeholder.
+const TEST_LOGIN_PATTERN = /\b(?!you@)[\w-]+@example\.com/g;
 
 const hermescPath = `node_modules/hermes-compiler/hermesc/${HERMESC_PATHS[process.platform]}`;
 const runCommand = execa({preferLocal: true});

@@ -41,7 +41,7 @@ if (!existsSync('server/node_modules')) {
 const serverPort = await requireFreePort('PORT', 3000);
 const metroPort = await requireFreePort('RCT_METRO_PORT', 8081);
 const previewPort = await requireFreePort('PREVIEW_PORT', 5173);
-const serverUrl = `http://localhost:${serverPort}`;
+const serverUrl = `http://127.0.0.1:${serverPort}`;
 const metroUrl = `http://localhost:${metroPort}`;
 const previewUrl = `http://localhost:${previewPort}`;
 

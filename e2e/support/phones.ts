@@ -1,0 +1,9 @@
+export const STANDARD_PHONE = {
+  viewport: {width: 390, height: 844},
+  insets: {top: 47, bottom: 34},
+};
+
+export const SMALL_PHONE = {
+  viewport: {width: 320, height: 568},
+  insets: {top: 20, bottom: 0},
+};
