@@ -1,12 +1,12 @@
 steady:
   titles:
-    curious: The Master Surveyor
+    curious: The Master of Methods
     bold: The Storm Anchor
-    tender: The Trapeze Catcher
+    tender: The Safe Pair of Hands
     playful: The Plate Spinner
     reflective: The Spirit Level
     independent: The All-Weather Hand
-    generous: The Big Top Rigger
+    generous: The Crew’s Backbone
   firstSentences:
     - Your four-hundredth piece of work is as sound as your first.
     - You get a long way by never skipping the next mile.
@@ -17,11 +17,11 @@ steady:
     - People plan around your word, and it bears the weight.
 curious:
   titles:
-    steady: The Barometer Builder
+    steady: The Fine-Tuner
     bold: The Lightning Tester
     tender: The Backstage Listener
-    playful: The Breeze Inventor
-    reflective: The Canyon Reader
+    playful: The Tea-Break Inventor
+    reflective: The Root-Cause Detective
     independent: The Off-Map Scout
     generous: The Walking Field Guide
   firstSentences:
@@ -34,13 +34,13 @@ curious:
     - Sooner or later you know how everyone else’s act is done.
 bold:
   titles:
-    steady: The Born Ringmaster
-    curious: The Frontier Surveyor
+    steady: The Taker of Reins
+    curious: The Test Pilot
     tender: The Warm Front
-    playful: The Human Cannonball
+    playful: The Flying Start
     reflective: The Well-Timed Thunderclap
-    independent: The High-Wire Walker
-    generous: The First Over the Gorge
+    independent: The Self-Starting Storm
+    generous: The First Hand Up
   firstSentences:
     - You start before the instructions arrive, and they often have to catch you up.
     - You draw the mountain first and work out the stairs on the way up.
@@ -51,13 +51,13 @@ bold:
     - If a thing needs saying to the room, you will stand up and say it.
 tender:
   titles:
-    steady: The Soft Rain Maker
-    curious: The Reader of Forecasts
+    steady: The Kind Craftworker
+    curious: The Crew’s Barometer
     bold: The Apprentice’s Champion
     playful: The Sunshower Smith
-    reflective: The Dew Setter
+    reflective: The Finishing Touch
     independent: The One-Person Microclimate
-    generous: The Heart of the Troupe
+    generous: The Heart of the Works
   firstSentences:
     - You never quite forget that somebody will be standing under what you make.
     - You judge a route by the state people are in when they arrive.
@@ -72,8 +72,8 @@ playful:
     curious: The Whirlwind Tinkerer
     bold: The Opening Act
     tender: The Sunny Spell
-    reflective: The Thinking Clown
-    independent: The Unicycle Pioneer
+    reflective: The Workshop Wit
+    independent: The Merry Maverick
     generous: The Crew’s Second Wind
   firstSentences:
     - Hand you a dull task and it comes back finished, with a rabbit hidden in it.
@@ -86,18 +86,18 @@ playful:
 reflective:
   titles:
     steady: The Long-Range Forecaster
-    curious: The Contour Tracer
-    bold: The Caller of Cues
+    curious: The Blueprint Reader
+    bold: The Patient Strategist
     tender: The Watcher in the Wings
-    playful: The Wry Cartographer
-    independent: The Mesa Lookout
-    generous: The Perfect Prompter
+    playful: The Workbench Philosopher
+    independent: The Hilltop Thinker
+    generous: The Word to the Wise
   firstSentences:
     - Half your work is done before anyone sees you pick up a tool.
     - You ask whether it is your mountain before you lace your boots.
-    - You speak last, and it is often the bit that people write down.
+    - You think before you speak, and it is often the bit that people write down.
   secondSentences:
-    - On the way home you go over it all, and tomorrow’s is better.
+    - On the way home you go over the day, and the next one is better for it.
     - Every so often you stop and check the map against the person holding it.
     - From the wings, you see things that the ring is too busy to notice.
 independent:
@@ -106,9 +106,9 @@ independent:
     curious: The Uncharted Specialist
     bold: The Solo Headliner
     tender: The Kindly Outrider
-    playful: The Travelling Sideshow
-    reflective: The Fog Brewer
-    generous: The Cairn Leaver
+    playful: The One-Person Band
+    reflective: The Maker’s Mark
+    generous: The After-Hours Fixer
   firstSentences:
     - You work to a standard of your own, and it is stricter than the inspector’s.
     - You would rather draw a rough map than follow a handsome one.
@@ -121,11 +121,11 @@ generous:
   titles:
     steady: The Trusty Tailwind
     curious: The Talent Spotter
-    bold: The Road Widener
+    bold: The Heavy Lifter
     tender: The Spotlight Turner
     playful: The Canteen Legend
     reflective: The Base Camp Mentor
-    independent: The Unsung Stagehand
+    independent: The Unsung Engine
   firstSentences:
     - You find the heavy end of any task and somehow you are already holding it.
     - Wherever you get to, you leave a handrail for the next person.

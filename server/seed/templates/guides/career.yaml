@@ -22,7 +22,7 @@ sets:
         tryThisMonth: The next time a comment on your work stings, you might write down the exact words that were said, and underneath them the words you heard. Leave the two lines overnight. In the morning, see which one has something usable in it, and which was supplied entirely by you.
         question: Whose face do you picture when you are taking extra trouble over something?
       playful:
-        strength: Boredom rarely gets the better of you, perhaps because you cheat. You race the kettle, give the folders ridiculous names, and do the washing-up as a commentator might describe it. From outside this can look like messing about, yet it carries you through heaps of dull work that defeat far more solemn people.
+        strength: Boredom rarely gets the better of you, perhaps because you see it coming. You race the kettle, give the folders ridiculous names, and do the washing-up as a commentator might describe it. From outside this can look like messing about, yet it carries you through heaps of dull work that defeat far more solemn people.
         blindSpot: Some tasks refuse to become a game, and those may sit untouched for a remarkably long time. The grey envelope and the password reset stay where they are while livelier things get done around them, growing a little larger each time you walk past.
         tryThisMonth: Should the mood take you, find the dreariest thing on your list and give it exactly one song. Choose something far too dramatic for the occasion. When the music stops you are free to stop as well, even in the middle of a word, and to notice whether you want to.
         question: Which task have you never managed to make fun, and what is it guarding?
@@ -37,7 +37,7 @@ sets:
         tryThisMonth: When you next hit a snag, you could note the time and carry on as usual. If it is still there twenty minutes later, consider putting one narrow question to someone who would know. You keep the task, the method and the final say, and find out what the shortcut feels like.
         question: Which of your private standards would surprise the people who see your work?
       generous:
-        strength: Finishing your own part seems to strike you as roughly half time. You look up, see who is still buried, and drift over with your sleeves rolled. If you find a quicker way, you have told three people by the afternoon. Whole days go better around you without anybody tracing the cause.
+        strength: When your own part is finished, you seem to feel only halfway done. You look up, see who is still buried, and drift over with your sleeves rolled. If you find a quicker way, you have told three people by the afternoon. Whole days go better around you without anybody tracing the cause.
         blindSpot: Your own task is the only one that never comes over and asks nicely, so it may get whatever is left of you at the end of the day. You can be useful for nine hours straight and still find your list exactly as you wrote it.
         tryThisMonth: One morning, you might give the first five minutes to something that is purely yours, before looking at any message. Think of it as a favour for a person who has been waiting very politely for ages. See whether anybody else even notices that they were served second.
         question: What would you get done if your own work could ask you for help?
@@ -49,7 +49,7 @@ sets:
         tryThisMonth: If it appeals, draw the last five years of your work, of whatever kind, as a single line on a scrap of paper. Mark each place where you actually chose something. Then continue the line in dots, once straight ahead and once with a bend, and notice which your eye goes back to.
         question: If the path you are on ended tomorrow, what would you secretly be pleased about?
       curious:
-        strength: Your route so far might look like a scribble to anyone reading it in order. You went where there was something to learn, and moved on when there was less. The reward is an unusual set of tools, so that you keep solving a problem in one field with something you picked up in another.
+        strength: You might judge a next step mainly by what it could teach you. Even on a straight road you collect side interests, borrowed books and other people’s trade secrets. The reward is an unusual set of tools, so that you keep solving a problem in one field with something you picked up in another.
         blindSpot: Every subject has a plateau just after the beginner’s slope, and that tends to be when another valley catches your eye. You may have left several things a few months before they would have become interesting again, in the deeper way that only regulars get to see.
         tryThisMonth: You might ask someone who has done one thing for twenty years what they only noticed after the tenth. A baker, a bus driver or a neighbour with an allotment would do nicely. Their answer could give you a glimpse of the country on the far side of the plateau.
         question: What single question might all your different interests have been circling this whole time?
@@ -111,12 +111,12 @@ sets:
         tryThisMonth: Perhaps pick one point that you care about and deliver it completely unwrapped, beginning with “I mean this one”. Coming from you, the plainness is likely to be as startling as a cymbal. You can go back to being entertaining immediately afterwards, and see what has shifted in the meantime.
         question: What have you said as a joke that you wish the group had acted on?
       reflective:
-        strength: You might say very little for forty minutes and then describe what everybody has actually been arguing about. From the edge of a group you can see its shape, including who defers to whom and which subject keeps being stepped round. When you do speak, people tend to put down their cups.
+        strength: You might be the one who, forty minutes in, describes what everybody has actually been arguing about. Even from inside a group you can see its shape, including who defers to whom and which subject keeps being stepped round. When you do speak, people tend to put down their cups.
         blindSpot: Your best contribution sometimes arrives on the stairs, an hour after the decision. Since the moment has passed, you may keep it. The others then take your silence for consent or lack of interest, and never learn how closely you were following.
         tryThisMonth: The next time the right thought turns up late, you might send it anyway, opening with “I kept thinking about this”. Two lines will do. Decisions are often much softer the following morning than they looked in the room, and people are rarely sorry to have been thought about overnight.
         question: What have you noticed about your group that nobody in it has heard yet?
       independent:
-        strength: A roomful of nodding seems to have little effect on your neck. You can like people very much and still think that their plan is wrong, which makes your agreement worth having. Handed a whole piece of a shared effort, you take it away, need no chasing, and return with it done.
+        strength: You seem able to sit in a roomful of nodding without joining in. You can like people very much and still think that their plan is wrong, which makes your agreement worth having. Handed a whole piece of a shared effort, you take it away, need no chasing, and return with it done.
         blindSpot: From outside, someone working beautifully alone looks identical to someone who has forgotten. You may go silent for days and be puzzled by the worried messages. When you do come back, your finished piece sometimes fits a plan that the others changed on Tuesday.
         tryThisMonth: You might try sending one unrequested line from the middle of a task, saying where you have got to and when you expect to surface. Think of it as a light left on in the caravan. It could earn you more undisturbed time than any closed door has managed.
         question: What is one thing you could only make with other people in the room?
