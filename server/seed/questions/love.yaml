@@ -53,10 +53,10 @@ sets:
             interpretation: Letting someone laugh at you may be your way of handing them the spare key.
             recollection: Asked by a distant lighthouse keeper for the truth about yourself, you led with your long feud with a seagull.
           - id: love-1-true-ink-hoping
-            label: Write “I was hoping someone would ask”
+            label: Admit you were hoping someone would write
             traits: [tender, bold]
             interpretation: You seem willing to let a person see how much their interest means.
-            recollection: When the far keeper asked who you were, you admitted in glowing ink that you had been hoping someone would.
+            recollection: When the far keeper asked who you were, you admitted in glowing ink that you had been hoping for a letter.
           - id: love-1-true-ink-cove
             label: Draw the cove where you go to be alone
             traits: [independent, reflective]
@@ -88,12 +88,12 @@ sets:
             interpretation: When a gesture is enormous, a bit of nonsense may be how you get your arms round it.
             recollection: Presented with an entire pear tree by a whale, you kept a straight face and asked where you were meant to sign.
       - id: love-1-fog
-        scenario: In autumn a fog settles, thick enough to lean on. The far light disappears, and for nine days the tide brings nothing.
+        scenario: In autumn a fog settles, thick enough to lean on. The far light goes dark, and for nine days the tide brings nothing.
         imageKey: harbour-fog
         symbolism: The fog is any silence from someone you care about, before you know its reason.
         choices:
           - id: love-1-fog-note
-            label: 'Float a note: “No need to answer”'
+            label: Float out a note that needs no answer
             traits: [tender, generous]
             interpretation: In a silence, your first guess may be that the other person is having a hard time.
             recollection: After nine days of fog and no post, you floated out a note to say that it needed no answer.
@@ -306,7 +306,7 @@ sets:
         symbolism: The moths are the end of the first enchantment, when you find out what you want to keep.
         choices:
           - id: love-2-dawn-hand
-            label: Hold their hand until the last moth goes
+            label: Hold hands until the last moth has gone
             traits: [tender, steady]
             interpretation: You would perhaps rather feel the whole of a goodbye than be spared any of it.
             recollection: As the hotel came apart into moths, you held the stranger’s hand until the very last one had gone.
@@ -329,14 +329,14 @@ sets:
     index: 3
     title: A Balloon for Two
     imageKeyByTrait:
-      steady: balloon-lift-off
+      steady: homesick-house
       curious: cloud-sheep
       bold: balloon-lift-off
       tender: snowy-basket
       playful: cloud-sheep
-      reflective: balloon-silk
-      independent: star-ladder
-      generous: homesick-house
+      reflective: star-ladder
+      independent: balloon-lift-off
+      generous: star-ladder
     questions:
       - id: love-3-lift-off
         scenario: You and someone dear are to spend a year crossing the cloud country. The balloon tugs at its rope. There is room for one more thing.
@@ -394,14 +394,14 @@ sets:
         symbolism: The snow is the chill after a small argument that was about something larger.
         choices:
           - id: love-3-quarrel-brush
-            label: Brush the snow from their shoulders
+            label: Brush the snow off your companion
             traits: [tender, generous]
             interpretation: Even while cross, you may find it hard to watch the other person be cold.
             recollection: In the middle of the teaspoon quarrel, still cross, you reached over and brushed the snow from your companion’s shoulders.
           - id: love-3-quarrel-meaning
-            label: Work out what the teaspoon stood for
+            label: Work out what the quarrel was really about
             traits: [reflective, independent]
-            interpretation: You might need to find the real subject of an argument before you can put it down.
+            interpretation: You might find an argument hard to put down until you know its real subject.
             recollection: While snow filled the basket, you sat and worked out what the quarrel about the teaspoon had really been about.
           - id: love-3-quarrel-snowman
             label: Build a snowman of yourself, sulking
@@ -429,7 +429,7 @@ sets:
             interpretation: You might give up something of your own before it occurs to anyone to ask.
             recollection: As your companion’s homesickness dragged the balloon towards the peaks, you heaved your own luggage over the side.
           - id: love-3-homesick-close
-            label: Sit close and let them miss home
+            label: Sit close and let your companion miss home
             traits: [tender, reflective]
             interpretation: You seem able to let someone long for elsewhere without taking it as a slight.
             recollection: With the balloon sinking and the peaks coming up, you sat close and let your companion miss home.
@@ -444,7 +444,7 @@ sets:
         symbolism: The ladder is a dream of theirs that does not happen to include you.
         choices:
           - id: love-3-ladder-come
-            label: 'Say it outright: “Come with me”'
+            label: Ask your companion outright to come too
             traits: [bold, tender]
             interpretation: You may think people deserve to know what you want before they choose.
             recollection: When your companion was offered a winter among the stars, you said outright that you wanted them to come with you.
@@ -454,7 +454,7 @@ sets:
             interpretation: Two people going different ways for a while might look to you like trust.
             recollection: You left your companion happily lighting stars, caught the wind alone and promised to swap stories in the spring.
           - id: love-3-ladder-stay
-            label: Stay the winter and hold their ladder
+            label: Stay and hold your companion’s ladder
             traits: [generous, tender]
             interpretation: Seeing someone get their wish may please you as much as getting yours.
             recollection: You let your own wind leave without you and spent the winter holding a ladder under the stars.
@@ -474,7 +474,7 @@ sets:
             interpretation: You may like your history best as a joke that only two people get.
             recollection: At the end of the year aloft, you turned the balloon into two pairs of outrageous striped pyjamas.
           - id: love-3-silk-patch
-            label: Patch the silk for the next flight
+            label: Patch the silk, ready for unknown skies
             traits: [steady, curious]
             interpretation: Looking after what has carried you might be your way of saying “again”.
             recollection: No sooner had the balloon lain down among the poppies than you were patching it for the next flight.

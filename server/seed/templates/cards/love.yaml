@@ -6,7 +6,7 @@ steady:
     playful: The Favourite Waltz
     reflective: The Harbour Light
     independent: The Lighthouse Keeper
-    generous: The Keeper of the Burner
+    generous: The Constant Flame
   firstSentences:
     - You love by staying where someone can find you.
     - You grow on people slowly, and then they cannot picture the room without you.
@@ -18,10 +18,10 @@ steady:
 curious:
   titles:
     steady: The Lifelong Pen Pal
-    bold: The Seal Breaker
+    bold: The Romantic Explorer
     tender: The Heart Reader
-    playful: The Masked Detective
-    reflective: The Owl at the Ball
+    playful: The Smitten Detective
+    reflective: The Scholar of Hearts
     independent: The Cloud Rambler
     generous: The Devoted Biographer
   firstSentences:
@@ -35,7 +35,7 @@ curious:
 bold:
   titles:
     steady: The Lifeboat Heart
-    curious: The Fog Rower
+    curious: The Headlong Romantic
     tender: The Open Love Letter
     playful: The Chandelier Swinger
     reflective: The Midnight Declaration
@@ -56,7 +56,7 @@ tender:
     bold: The Unmasked Heart
     playful: The Blushing Dancer
     reflective: The Keeper of Letters
-    independent: The Deer at the Dance
+    independent: The Pearl in the Shell
     generous: The Silk Quilt
   firstSentences:
     - You can hear a bad day in a two-word message.
@@ -69,9 +69,9 @@ tender:
 playful:
   titles:
     steady: The Paper Boat Captain
-    curious: The Fox in the Ballroom
+    curious: The Charming Accomplice
     bold: The Ceiling Waltzer
-    tender: The Very Small Umbrella
+    tender: The Shared Umbrella
     reflective: The Wry Postscript
     independent: The Runaway Balloon
     generous: The Confetti Heart
@@ -82,7 +82,7 @@ playful:
   secondSentences:
     - There is usually something daft tucked into the envelope.
     - Grand occasions get less frightening once you start whispering.
-    - Few sulks survive an afternoon in a basket with you.
+    - Few sulks survive a whole afternoon with you.
 reflective:
   titles:
     steady: The Deep Anchorage
@@ -121,8 +121,8 @@ generous:
   titles:
     steady: The Faithful Tide
     curious: The Perfect Parcel
-    bold: The Pear Tree Sender
-    tender: The Coat Around Shoulders
+    bold: The Armful of Roses
+    tender: The Warmest Welcome
     playful: The Sun at Midnight
     reflective: The Star Lighter
     independent: The Fair Wind

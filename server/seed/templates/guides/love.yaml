@@ -2,8 +2,8 @@ sets:
   - index: 1
     traits:
       steady:
-        strength: You seem to say it by repetition. The message before the early train, the call on the same evening each week and the wave from the window look small one at a time. Laid end to end they work like a harbour light, and somebody may be steering by yours without ever mentioning it.
-        blindSpot: Because you show it daily, saying it aloud may strike you as unnecessary, like announcing that the floor is still there. Some people do need the announcement. They can be thoroughly looked after by you and still lie awake wondering whether you like them.
+        strength: Perhaps you say “I love you” by repetition. The message before the early train, the call on the same evening each week and the wave from the window look small one at a time. Laid end to end they work like a harbour light, and somebody may be steering by yours without ever mentioning it.
+        blindSpot: Because you show love daily, saying it aloud may strike you as unnecessary, like announcing that the floor is still there. Some people do need the announcement. They can be thoroughly looked after by you and still lie awake wondering whether you like them.
         tryThisMonth: You could pick one thing you always do for someone and, just once, add the caption. “I ring on Sundays because it is my favourite part of the week” would be plenty. Keep everything else exactly as usual, and see whether they had known the reason all along or had taken it for habit.
         question: Which of your routines is really a love letter, and does its reader know?
       curious:
@@ -22,7 +22,7 @@ sets:
         tryThisMonth: When a message next lands oddly, you might invent two dull explanations before settling on the painful one. Cold thumbs and a pan boiling over are both classics. Later, if it still matters, ask what was going on at their end, and keep a private score of how often the pan wins.
         question: When did you last tell someone about your day before sensing how theirs had gone?
       playful:
-        strength: You may never have written a solemn love letter, yet you send dozens a week. They look like a photograph of a pigeon with the caption “you”. Each one says that you were out in the world, saw something ridiculous and thought of one particular person, which is most of what the poets were getting at.
+        strength: You might deny ever writing love letters, yet you send dozens a week. They look like a photograph of a pigeon with the caption “you”. Each one says that you were out in the world, saw something ridiculous and thought of one particular person, which is most of what the poets were getting at.
         blindSpot: When every fond thing comes wrapped in a joke, people can be unsure whether they are allowed to keep it. You may believe you have told someone plainly what they mean to you. They may remember only that you compared them to a pigeon.
         tryThisMonth: One day this month, you could type something affectionate and delete only the last line, the one that takes it back. Send what remains. It will probably look undressed to you, and the wait may be a long minute. The joke will keep perfectly well until the following morning, should you still want it.
         question: Which of your running jokes would be hardest to translate into plain words?
@@ -32,10 +32,10 @@ sets:
         tryThisMonth: You might try sending a small boat ahead of the big one. When a message deserves real thought, reply straight away with a line such as “This meant a lot and I want to answer it properly.” Then take as long as you like, and see whether the thinking feels different with nobody left waiting.
         question: What have you said to someone so often in your head that you forget they never heard it?
       independent:
-        strength: You seem able to care about someone without hearing from them by lunchtime. A fortnight’s silence does no damage at your end, and you pick up mid-sentence with no reproach in your voice. When you do write, people know that nothing prompted it except wanting to, which makes three lines from you go far.
+        strength: Apparently you can care about someone without hearing from them by lunchtime. A fortnight’s silence does no damage at your end, and you pick up mid-sentence with no reproach in your voice. When you do write, people know that nothing prompted it except wanting to, which makes three lines from you go far.
         blindSpot: Your fondness keeps so well that you may forget other people’s needs topping up. While you are contentedly assuming that all is as it was, someone could be scrolling back to see who wrote first the last five times, and drawing conclusions.
         tryThisMonth: Next time you are enjoying being on your own, you could send one person a picture of the view. It needs no question and no plan to meet, so the afternoon stays yours. All it tells them is that they sometimes come along in your head, which may well be news.
-        question: Who do you think about far more often than your messages would suggest?
+        question: If every fond thought sent itself, whose phone would surprise them most?
       generous:
         strength: With you, affection usually has a handle or a lid. It turns up as soup, a charged battery, the particular biscuits somebody mentioned in March. You seem to listen for what would make a day easier and then go and fetch it, so that people can hold the evidence of being loved in both hands.
         blindSpot: It can be surprisingly hard to land a kindness on you. A compliment is returned before it has cooled, and a small present is answered with a larger one. Someone who only wanted to see you pleased may go home feeling slightly outdone.
@@ -45,7 +45,7 @@ sets:
     traits:
       steady:
         strength: You are probably much the same on the tenth meeting as on the first. There is no dazzling opening act to live up to, and so nobody has to watch it wear off. People may take a while to notice you in a bright room, then find that yours is the table they keep returning to.
-        blindSpot: You like to let a liking prove itself, and some chances are only in town for the night. While you are waiting to bump into someone a few more times, they may take your even manner for polite indifference and go to find their coat.
+        blindSpot: You prefer to let a liking prove itself, and some chances are only in town for the night. While you are waiting to bump into someone a few more times, they may take your even manner for polite indifference and go to find their coat.
         tryThisMonth: If you meet someone you take to, you could let them know one meeting earlier than feels natural. It can be as modest as “I hope you are here next week.” That promises nothing you have not checked, and it gives a slow, good thing the chance to have a second week at all.
         question: Who became dear to you so gradually that you cannot name the day?
       curious:
@@ -62,7 +62,7 @@ sets:
         strength: You may be the one who spots the guest holding their glass too tightly. Something in how you look at people tells them that the polished version is optional, and ten minutes later they are saying what sort of year it has really been. With you, closeness often starts in the corridor, beside the coats.
         blindSpot: You can be drawn to the sore place in a person before you know whether you enjoy the rest of them. Feeling for someone and liking them are easily confused at midnight. By the time you can tell which it was, they may be leaning on you.
         tryThisMonth: After meeting someone, you might ask yourself a slightly selfish question on the way home, such as whether you had a nice time. You will already know how they were doing. Try giving your own evening the same close reading, and notice which people leave you feeling lighter than when you arrived.
-        question: Who notices when you are the one hovering at the edge of the room?
+        question: When you are the one hovering by the door, what do you hope someone will do?
       playful:
         strength: You appear to find your people by dropping something absurd into the conversation and seeing who picks it up. It is a quick test and a kind one, since nobody can stay intimidating while ranking the buffet. Within an hour, you and a total stranger may have the private language of old accomplices.
         blindSpot: Charm makes a very comfortable mask. A person can laugh with you until two in the morning and realise on the night bus that they learned nothing about you. You may get home with the opposite puzzle, widely liked and not sure that anyone met you.
@@ -74,10 +74,10 @@ sets:
         tryThisMonth: You might hand over one observation while it is still fresh. When you catch someone doing a small thing you admire, tell them before either of you has left the building. It will be less well phrased than the version you would have had by bedtime, and they will get to hear it.
         question: Who would be astonished to learn how much you have noticed about them?
       independent:
-        strength: You seem to arrive at things already in good company. Because you could happily leave alone, you have no reason to laugh at a poor joke or pretend to love camping. Whoever meets you gets the accurate version from the first minute, and if you stay talking, they can take it as a real compliment.
+        strength: You seem to be in good company before you arrive. Because you could happily leave alone, you have no reason to laugh at a poor joke or pretend to love camping. Whoever meets you gets the accurate version from the first minute, and if you stay talking, they can take it as a real compliment.
         blindSpot: The moment you start to like someone may be the moment you check where the exits are. Leaving on a high keeps the evening perfect and keeps it yours. To the person left holding two drinks, it can look very much as though they bored you.
         tryThisMonth: Some time when you are enjoying a person and feel the familiar tug towards the door, you could stay five more minutes, just to see what is in them. Or leave on schedule, and mention that they were the best part. Either way you still get your walk home, with the streets to yourself.
-        question: What would someone have to do for you to show them the garden door?
+        question: Whose company has ever felt as easy to you as being on your own?
       generous:
         strength: When you take to someone, you may start by making them look good. You set up their best story, introduce them by the thing they are proudest of and see that they have a chair. People tend to be wittier and better-looking around you, and only the sharp ones work out who is doing the lighting.
         blindSpot: Being useful is a fine way to attend a party without quite being at it. If you are forever fetching someone a drink, they may come to think of you warmly as staff. You then never learn whether they would have crossed the room for you.
@@ -91,7 +91,7 @@ sets:
         tryThisMonth: With someone you have known for ages, you might hold a light-hearted review of one tradition. Ask whether they still like the usual café, or have been going for your sake. If it survives, you will both enjoy it more for having been chosen twice, and if it does not, there is a vacancy.
         question: What are you still carrying for two that neither of you has looked at lately?
       curious:
-        strength: You seem to regard a familiar person as a country with a largely unmapped interior. Years in, you can still turn from the sink and ask what they wanted to be at nine. This leaves the people you love free to change, since a new opinion is more likely to delight you than alarm you.
+        strength: To you, a familiar person may be a country with a largely unmapped interior. Years in, you can still turn from the sink and ask what they wanted to be at nine. This leaves the people you love free to change, since a new opinion is more likely to delight you than alarm you.
         blindSpot: In a quarrel, you may start investigating while the other person is still hurt. Why that word, and why today? They are good questions, but someone with snow down their collar can feel like a specimen, when all they were hoping for was “sorry”.
         tryThisMonth: When someone close is next out of sorts, you could put your first three questions in your pocket and just stay nearby. Peel something, or look out of the same window. If the questions still seem interesting tomorrow, ask one then, and compare the answer with what the silence had already told you.
         question: Which thing about someone dear could you be content never to understand?
@@ -111,12 +111,12 @@ sets:
         tryThisMonth: You could agree a silly password with someone close that means “I am serious for the next three minutes.” Either of you may use it, and the other has to keep a straight face until time is up. It is still a game, which may help, and the prize is hearing how the sentence ends.
         question: What keeps coming back, however many times you both laugh it off?
       reflective:
-        strength: You seem to hear the old argument inside the new one. A day after words about the washing-up, you come back with “I think I felt left out”, and something that might have run for years is finished in an evening. Your apologies tend to be accurate, which makes them unusually easy to accept.
+        strength: Inside a new argument, you can often hear the old one. A day after words about the washing-up, you come back with “I think I felt left out”, and something that might have run for years is finished in an evening. Your apologies tend to be accurate, which makes them unusually easy to accept.
         blindSpot: You may hold the whole discussion privately, playing both parts, and emerge with a finished verdict. It is often a fair one. Still, the other person has been represented throughout by your impression of them, and might have liked to say a few words.
         tryThisMonth: You might invite someone in while a thought is still wet. Try opening with “I have not worked this out yet”, perhaps on a walk, where nobody has to look at anybody. Notice the first point at which they say something that your imaginary version of them would never have come up with.
         question: Whose side of an old disagreement have you only ever heard in your own voice?
       independent:
-        strength: You appear to know that a small basket needs a lot of sky around it. The people you love can take up the trombone, go away for a month or want an evening without you, and meet no wounded look. Because you keep a life of your own, you also keep coming home with news.
+        strength: A small basket needs a lot of sky around it, as you appear to know. The people you love can take up the trombone, go away for a month or want an evening without you, and meet no wounded look. Because you keep a life of your own, you also keep coming home with news.
         blindSpot: When things get heavy, you may go off to deal with your share alone and return once it is tidy. You mean it as a courtesy. Someone who loves you can find it lonely to hear about your hardest month afterwards, as an anecdote.
         tryThisMonth: The next time you want some room, you could say when you will be back. “I am going for a wander, see you at six” takes nothing from the wander. If you feel adventurous, mention one thing that is still unsolved before you go, and let somebody else hold it until you return.
         question: What could you let someone help with, even though you can manage it?
