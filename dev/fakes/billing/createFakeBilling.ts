@@ -1,14 +1,14 @@
 import {nanoid} from '@reduxjs/toolkit';
 import axios, {type AxiosInstance} from 'axios';
 
-import type {KeyValueStorage} from '../../../src/shared/services';
 import {
   BillingError,
   PLAN_PRODUCT_IDS,
   type Billing,
   type StoreName,
   type StoreTransaction,
-} from '../../../src/shared/services/billing';
+  type KeyValueStorage,
+} from '../../../src/shared/services';
 import {FAKE_CATALOGUE} from './fakeCatalogue';
 import {
   createFakeStoreAccount,

@@ -2,7 +2,7 @@ import {
   STORE_PRODUCT_IDS,
   type StoreProduct,
   type StoreProductId,
-} from '../../../src/shared/services/billing';
+} from '../../../src/shared/services';
 
 const PILL_PRICE = 2.99;
 

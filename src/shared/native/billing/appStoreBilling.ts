@@ -1,9 +1,9 @@
-import type {KeyValueStorage} from '../../services';
 import {
   STORE_PRODUCT_IDS,
   type Billing,
   type StoreTransaction,
-} from '../../services/billing';
+  type KeyValueStorage,
+} from '../../services';
 import {
   loadPendingProductIds,
   savePendingPurchase,

@@ -1,14 +1,18 @@
-import type {KeyValueStorage} from '../../services';
-import {STORE_PRODUCT_IDS, type StoreProductId} from '../../services/billing';
+import {
+  STORE_PRODUCT_IDS,
+  type StoreProductId,
+  type KeyValueStorage,
+} from '../../services';
 
 // StoreKit neither lists pending purchases nor reports a decline. Ask to Buy expires after 24 hours.
 const PENDING_TIMEOUT_MS = 24 * 60 * 60 * 1000;
 
+/** Sign-out removes every key under `users/<user id>/`. */
 function getStorageKey(
   accountToken: string,
   productId: StoreProductId,
 ): string {
-  return `user/${accountToken}/pendingPurchase/${productId}`;
+  return `users/${accountToken}/pendingPurchase/${productId}`;
 }
 
 export function savePendingPurchase(

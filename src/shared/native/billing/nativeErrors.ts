@@ -1,4 +1,4 @@
-import {BillingError, type BillingErrorCode} from '../../services/billing';
+import {BillingError, type BillingErrorCode} from '../../services';
 
 /** The `code` that a native module passed when it rejected its promise. */
 export function getNativeErrorCode(error: unknown): string {

@@ -5,7 +5,7 @@ import {
   type Billing,
   type StoreProductId,
   type StoreTransaction,
-} from '../../services/billing';
+} from '../../services';
 import {createPlayClient} from './playClient';
 import type {PlayOffer, PlayPurchase, Spec} from './specs/NativePlayBilling';
 

@@ -1,4 +1,4 @@
-import {BillingError, type BillingErrorCode} from '../../services/billing';
+import {BillingError, type BillingErrorCode} from '../../services';
 import {getNativeErrorCode, toBillingError} from './nativeErrors';
 import type {
   PlayOffer,
