@@ -48,7 +48,7 @@ export function createApp(dependencies: Dependencies): Hono<PublicEnv> {
     }),
   );
   app.route('/', createApiRouter());
-  app.notFound(() => {
+  app.all('*', () => {
     throw new ApiError('not_found', 'No route matches the method and path.');
   });
   app.onError(createErrorHandler(dependencies.logger));

@@ -28,14 +28,12 @@ async function storeSet(
     .orderBy(desc(setRevisions.revision))
     .limit(1);
   if (!isDeepStrictEqual(latest?.content, set)) {
-    await transaction
-      .insert(setRevisions)
-      .values({
-        pillId,
-        setIndex: set.index,
-        revision: (latest?.revision ?? 0) + 1,
-        content: set,
-      });
+    await transaction.insert(setRevisions).values({
+      pillId,
+      setIndex: set.index,
+      revision: (latest?.revision ?? 0) + 1,
+      content: set,
+    });
   }
 }
 

@@ -46,7 +46,7 @@ export function createErrorHandler(logger: Logger): ErrorHandler {
     const {code, message, status, headers, cause} = convertToApiError(error);
     const requestId = randomUUID();
     if (status >= 500 || cause) {
-      const route = `${context.req.method} ${routePath(context, -1)}`;
+      const route = `${context.req.method} ${routePath(context)}`;
       logger[status >= 500 ? 'error' : 'warn'](
         {err: error, requestId, route, status},
         'Request failed',

@@ -12,7 +12,7 @@ import {getPlayedSet} from '../attempts/cards.ts';
 import {createAttemptNotFoundError, getAttempt} from '../attempts/queries.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import type {UserContext} from '../users/user-context.ts';
-import {buildGuideAudioText} from './audio.ts';
+import {getGuideAudioText} from './audio-text.ts';
 import {generateGuideJob} from './jobs.ts';
 import {buildGuide, findAccessibleGuide, storeGuide} from './queries.ts';
 import type {GuideResult} from './schemas.ts';
@@ -32,7 +32,7 @@ export function serializeGuide(
       id: attemptId,
       attemptId,
       ...content,
-      audioUrl: buildAudioUrl('guide', attemptId, buildGuideAudioText(content)),
+      audioUrl: buildAudioUrl('guide', attemptId, getGuideAudioText(content)),
     },
   };
 }

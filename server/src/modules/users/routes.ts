@@ -20,7 +20,7 @@ export const updateUserRoute = createRoute({
   operationId: 'updateUser',
   method: 'patch',
   path: '/me',
-  description: 'Sending aiConsent confirms it for the current provider.',
+  description: 'Sending aiConsent confirms it for languageServiceProvider.',
   request: {body: describeJsonBody(userUpdateSchema)},
   responses: {
     200: describeJsonResponse(userSchema, 'The updated user.'),

@@ -33,6 +33,13 @@ export const userSchema = z
 export const userUpdateSchema = z
   .object({
     aiConsent: z.boolean(),
+    languageServiceProvider: z
+      .string()
+      .max(200)
+      .nullable()
+      .describe(
+        'The provider that the app named when aiConsent was chosen. Defaults to the current one.',
+      ),
     reminderTime: reminderTimeSchema.nullable(),
     timezone: timezoneSchema,
   })

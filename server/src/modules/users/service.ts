@@ -29,15 +29,19 @@ export function serializeUser(
 export async function updateUser(
   {clock, database, languageService}: Dependencies,
   user: UserRow,
-  update: UserUpdate,
+  {languageServiceProvider: shownProvider, ...update}: UserUpdate,
 ): Promise<UserRow> {
   if (Object.keys(update).length === 0) {
     return user;
   }
   const changes: Partial<UserRow> = {...update};
   if (update.aiConsent !== undefined) {
+    const provider = languageService?.providerName ?? null;
+    // A choice that was queued offline does not cover a provider configured since.
+    const wasProviderShown =
+      shownProvider === undefined || shownProvider === provider;
     changes.consentConfirmedAt = clock.getCurrentTime();
-    changes.consentProvider = languageService?.providerName ?? null;
+    changes.consentProvider = wasProviderShown ? provider : null;
   }
   const [updatedUser] = await database
     .update(users)
