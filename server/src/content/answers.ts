@@ -29,17 +29,26 @@ export class InvalidAnswersError extends Error {
  * each question has exactly one answer that names one of its choices.
  */
 export function resolveAnswers({set, answers}: PlayedSet): ResolvedAnswer[] {
-  if (answers.length !== set.questions.length) {
-    throw new InvalidAnswersError(
-      `Expected ${set.questions.length} answers for set ${set.id}, received ${answers.length}`,
-    );
+  for (const {questionId} of answers) {
+    if (!set.questions.some(({id}) => id === questionId)) {
+      throw new InvalidAnswersError(
+        `Question ${questionId} is not in set ${set.id}`,
+      );
+    }
   }
   return set.questions.map(question => {
-    const answer = answers.find(({questionId}) => questionId === question.id);
-    const choice = question.choices.find(({id}) => id === answer?.choiceId);
+    const choiceIds = answers
+      .filter(({questionId}) => questionId === question.id)
+      .map(({choiceId}) => choiceId);
+    if (choiceIds.length !== 1) {
+      throw new InvalidAnswersError(
+        `Question ${question.id} has ${choiceIds.length} answers, expected 1`,
+      );
+    }
+    const choice = question.choices.find(({id}) => id === choiceIds[0]);
     if (!choice) {
       throw new InvalidAnswersError(
-        `No answer names a choice of question ${question.id}`,
+        `Question ${question.id} has no choice ${choiceIds[0]}`,
       );
     }
     return {question, choice};

@@ -1,8 +1,10 @@
 import {isCollection, parseDocument, visit} from 'yaml';
 
-// A double-quoted value may contain complete quotations. A single-quoted one
-// may contain apostrophes, so it ends before the next key or list item.
-const QUOTED_VALUE = String.raw`^(?:“(?:[^“”]|“[^“”]*”)*”|‘(?:[^‘\n]|\n(?!\s*(?:-|\w+:)\s))*?’)`;
+// A delimited value may contain complete quotations. Since ’ is also the
+// apostrophe, a single-quoted value must close before the next key or list item.
+const DOUBLE_QUOTED_VALUE = '“(?:[^“”]|“[^“”]*”)*”';
+const SINGLE_QUOTED_VALUE = String.raw`‘(?:[^‘\n]|‘[^‘’]*’|\n(?!\s*(?:-|\w+:)\s))*?’`;
+const QUOTED_VALUE = `^(?:${DOUBLE_QUOTED_VALUE}|${SINGLE_QUOTED_VALUE})`;
 const BLOCK_VALUE_PATTERN = new RegExp(
   String.raw`${QUOTED_VALUE}(?=[ \t]*(?:[\r\n#]|$))`,
 );

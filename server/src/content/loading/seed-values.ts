@@ -58,9 +58,11 @@ export function listSeedValues(
   );
 }
 
-/** Tells text that players read from ids, image keys and trait tags. */
+/** Tells text that players read from ids, colours, image keys and trait tags. */
 export function isProse({entry}: SeedValue): boolean {
-  return !/\.(id|imageKey|imageKeyByTrait\.\w+|traits\[\d])$/.test(entry);
+  return !/\.(id|colour|imageKey|imageKeyByTrait\.\w+|traits\[\d])$/.test(
+    entry,
+  );
 }
 
 /** Reports each value whose text equals an earlier one, ignoring letter case. */

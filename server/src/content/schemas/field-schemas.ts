@@ -14,9 +14,12 @@ export const identifierSchema = z
 const textSchema = z.string().overwrite(normalizeText).min(1, 'is empty');
 
 export function createLineSchema(maxLength: number): z.ZodString {
-  return textSchema.max(maxLength, {
-    error: ({input}) =>
-      `has ${String(input).length} characters, expected at most ${maxLength}`,
+  return textSchema.superRefine((text, context) => {
+    if (text.length > maxLength) {
+      context.addIssue(
+        `has ${text.length} characters, expected at most ${maxLength}`,
+      );
+    }
   });
 }
 
