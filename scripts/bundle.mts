@@ -18,10 +18,11 @@ const runCommand = execa({preferLocal: true});
 async function findDevelopmentCode(bundlePath: string): Promise<string[]> {
   const bundle = await readFile(bundlePath, 'utf8');
   const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')) as {
-    sources: string[];
+    sections: {map: {sources: string[]}}[];
   };
 
-  const modulePaths = sourceMap.sources
+  const modulePaths = sourceMap.sections
+    .flatMap(section => section.map.sources)
     .map(source => path.relative('.', source).replaceAll(path.sep, '/'))
     .filter(modulePath => DEVELOPMENT_MODULE_PATTERN.test(modulePath));
   return [...modulePaths, ...(bundle.match(TEST_LOGIN_PATTERN) ?? [])];

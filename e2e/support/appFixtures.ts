@@ -93,6 +93,8 @@ export const test = serverTest.extend<AppFixtures>({
         await context.route('/**', async route =>
           route.fulfill({response: await route.fetch()}),
         );
+        // Chromium treats a fulfilled page as public, and would block its requests to the local server.
+        await context.grantPermissions(['local-network-access']);
       }
       await context.setOffline(isOffline);
     }),
