@@ -156,7 +156,7 @@ export class AppStoreServer {
         return context.notFound();
       }
       record.transaction.appAccountToken = (
-        await context.req.json()
+        await context.req.json<{appAccountToken: string}>()
       ).appAccountToken;
       return context.body(null, 200);
     });

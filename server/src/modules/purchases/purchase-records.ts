@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {and, eq, sql, type SQL} from 'drizzle-orm';
 import {z} from 'zod';
 import type {Transaction} from '../../db/database.ts';
@@ -70,14 +71,20 @@ export async function recordPurchase(
   if (!userId || !(await lockUser(transaction, userId))) {
     return {ownerId: null, entitlement};
   }
-  if (storedEntitlement) {
-    await transaction
-      .update(entitlements)
-      .set({...entitlement, userId})
-      .where(eq(entitlements.id, storedEntitlement.id));
-  } else {
-    await transaction.insert(entitlements).values({...entitlement, userId});
+  if (storedEntitlement && storedEntitlement.userId !== userId) {
+    await detachEntitlement(transaction, storedEntitlement.id);
   }
+  await transaction
+    .insert(entitlements)
+    .values({...entitlement, id: randomUUID(), userId})
+    .onConflictDoUpdate({
+      target: [
+        entitlements.store,
+        entitlements.storeToken,
+        entitlements.environment,
+      ],
+      set: entitlement,
+    });
   return {ownerId: userId, entitlement};
 }
 
@@ -103,6 +110,17 @@ export async function recordRevocation(
           : eq(entitlements.transactionId, transactionId),
       ),
     );
+}
+
+/** The previous owner keeps a revoked row, so that answers queued before the transfer are still accepted. */
+async function detachEntitlement(
+  transaction: Transaction,
+  id: string,
+): Promise<void> {
+  await transaction
+    .update(entitlements)
+    .set({state: 'revoked', expiresAt: null, storeToken: `transferred:${id}`})
+    .where(eq(entitlements.id, id));
 }
 
 /** An advisory lock, because a new purchase has no row to lock. */

@@ -3,6 +3,7 @@ import {createPrivateKey} from 'node:crypto';
 import {X509Certificate} from '@peculiar/x509';
 import {z} from 'zod';
 import type {Clock} from '../../clock.ts';
+import {StartupError} from '../../startup.ts';
 import {AppStoreVerifier} from './app-store/verifier.ts';
 import {GooglePlayVerifier} from './google-play/verifier.ts';
 import type {ReceiptVerifiers} from './receipt-verifier.ts';
@@ -79,7 +80,7 @@ function hasVariables<Name extends keyof StoreEnv>(
 ): env is StoreEnv & Required<Pick<StoreEnv, Name>> {
   const missingNames = names.filter(name => env[name] === undefined);
   if (missingNames.length > 0 && missingNames.length < names.length) {
-    throw new Error(
+    throw new StartupError(
       `Store credentials are incomplete: set ${missingNames.join(', ')}.`,
     );
   }

@@ -48,7 +48,7 @@ export class AppStoreApiClient {
     while (true) {
       const body = await this.sendRequest(
         environment,
-        `/v2/history/${originalTransactionId}?${query}`,
+        `/v2/history/${originalTransactionId}?${query.toString()}`,
         {notFoundStatuses: [404]},
       );
       if (body === null) {

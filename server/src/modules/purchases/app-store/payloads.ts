@@ -41,6 +41,8 @@ export const notificationSchema = z.object({
     .optional(),
 });
 
+export type AppStoreNotification = z.infer<typeof notificationSchema>;
+
 export const historyPageSchema = z.object({
   signedTransactions: z.array(z.string()),
   hasMore: z.boolean(),

@@ -157,6 +157,20 @@ describe('AppStoreVerifier.verifyReceipt', () => {
       {code: 'service_unavailable'},
     );
   });
+
+  it('reports a resubscription that the API does not list yet as an outage', async () => {
+    const {appStore, appStoreVerifier} = await startStores();
+    await appStore.setTransaction(MONTHLY_PLAN, {status: 2});
+    const receipt = await appStore.signTransaction({
+      ...MONTHLY_PLAN,
+      transactionId: '1001',
+      purchaseDate: Date.parse('2027-03-01'),
+    });
+
+    await expect(appStoreVerifier.verifyReceipt(receipt)).rejects.toMatchObject(
+      {code: 'service_unavailable'},
+    );
+  });
 });
 
 describe('AppStoreVerifier.verifyNotification', () => {

@@ -1,6 +1,4 @@
-import type {X509Certificate} from '@peculiar/x509';
 import {ApiError} from '../../../http/errors.ts';
-import {findProduct} from '../catalog.ts';
 import type {
   NotificationRequest,
   PurchaseReference,
@@ -11,14 +9,13 @@ import type {
   StoreRefund,
 } from '../receipt-verifier.ts';
 import {AppStoreApiClient, type AppStoreApiOptions} from './api-client.ts';
+import {PayloadDecoder, type PayloadDecoderOptions} from './payload-decoder.ts';
+import {notificationBodySchema, type AppStoreTransaction} from './payloads.ts';
 import {
-  gracePeriodRenewalSchema,
-  notificationBodySchema,
-  notificationSchema,
-  transactionSchema,
-  type AppStoreTransaction,
-} from './payloads.ts';
-import {verifySignedData} from './signed-data.ts';
+  mapPurchase,
+  mapReference,
+  type TransactionStatus,
+} from './purchase-mapping.ts';
 
 const STATE_BY_SUBSCRIPTION_STATUS = {
   1: 'active',
@@ -28,36 +25,35 @@ const STATE_BY_SUBSCRIPTION_STATUS = {
   5: 'revoked',
 } as const;
 
-export interface AppStoreVerifierOptions extends AppStoreApiOptions {
-  appAppleId: number;
-  rootCertificate: X509Certificate;
-}
-
 export class AppStoreVerifier implements ReceiptVerifier {
   private readonly apiClient: AppStoreApiClient;
+  private readonly decoder: PayloadDecoder;
 
-  constructor(private readonly options: AppStoreVerifierOptions) {
+  constructor(options: AppStoreApiOptions & PayloadDecoderOptions) {
     this.apiClient = new AppStoreApiClient(options);
+    this.decoder = new PayloadDecoder(options);
   }
 
   async verifyReceipt(receipt: string): Promise<StorePurchase> {
-    const reference = await this.decodeReference(receipt).catch(
-      (cause: unknown) => {
+    const transaction = await this.decoder
+      .decodeTransaction(receipt)
+      .catch((cause: unknown) => {
         throw new ApiError(
           'receipt_invalid',
           'receipt is not a transaction that the App Store signed for this app.',
           {cause},
         );
-      },
-    );
+      });
+    const reference = mapReference(transaction);
     if (!reference) {
       throw new ApiError(
         'receipt_invalid',
         'The productId in receipt is not in the catalog.',
       );
     }
-    const purchase = await this.fetchPurchase(reference);
-    if (!purchase) {
+    const status = await this.fetchStatus(reference);
+    const purchase = status && mapPurchase(status);
+    if (!purchase || hasEndedBefore(status, transaction)) {
       // The signature proves that the purchase exists, so the app must keep it and retry.
       throw new ApiError(
         'service_unavailable',
@@ -67,14 +63,11 @@ export class AppStoreVerifier implements ReceiptVerifier {
     return purchase;
   }
 
-  fetchPurchase({
-    storeToken,
-    isSubscription,
-    environment = 'production',
-  }: PurchaseReference): Promise<StorePurchase | null> {
-    return isSubscription
-      ? this.fetchSubscription(environment, storeToken)
-      : this.fetchOneTimePurchase(environment, storeToken);
+  async fetchPurchase(
+    reference: PurchaseReference,
+  ): Promise<StorePurchase | null> {
+    const status = await this.fetchStatus(reference);
+    return status && mapPurchase(status);
   }
 
   async confirmGrant(purchase: StorePurchase, ownerId: string): Promise<void> {
@@ -92,22 +85,12 @@ export class AppStoreVerifier implements ReceiptVerifier {
   }: NotificationRequest): Promise<StoreNotification> {
     try {
       const {signedPayload} = notificationBodySchema.parse(body);
-      const {notificationUUID, data} = notificationSchema.parse(
-        await verifySignedData(signedPayload, this.options.rootCertificate),
-      );
-      if (data) {
-        this.assertBundleId(data.bundleId);
-      }
-      if (
-        data?.environment === 'production' &&
-        data.appAppleId !== this.options.appAppleId
-      ) {
-        throw new Error(
-          `Expected appAppleId ${this.options.appAppleId}, received ${data.appAppleId}.`,
-        );
-      }
+      const {notificationUUID, data} =
+        await this.decoder.decodeNotification(signedPayload);
       const reference = data?.signedTransactionInfo
-        ? await this.decodeReference(data.signedTransactionInfo)
+        ? mapReference(
+            await this.decoder.decodeTransaction(data.signedTransactionInfo),
+          )
         : null;
       return {
         store: 'appStore',
@@ -129,10 +112,20 @@ export class AppStoreVerifier implements ReceiptVerifier {
     return Promise.resolve([]);
   }
 
-  private async fetchSubscription(
+  private fetchStatus({
+    storeToken,
+    isSubscription,
+    environment = 'production',
+  }: PurchaseReference): Promise<TransactionStatus | null> {
+    return isSubscription
+      ? this.fetchSubscriptionStatus(environment, storeToken)
+      : this.fetchOneTimeStatus(environment, storeToken);
+  }
+
+  private async fetchSubscriptionStatus(
     environment: StoreEnvironment,
     originalTransactionId: string,
-  ): Promise<StorePurchase | null> {
+  ): Promise<TransactionStatus | null> {
     const subscription = await this.apiClient.getSubscriptionStatus(
       environment,
       originalTransactionId,
@@ -140,105 +133,57 @@ export class AppStoreVerifier implements ReceiptVerifier {
     if (!subscription) {
       return null;
     }
-    const transaction = await this.decodeTransaction(
-      subscription.signedTransactionInfo,
+    const {status, signedTransactionInfo, signedRenewalInfo} = subscription;
+    const transaction = await this.decoder.decodeTransaction(
+      signedTransactionInfo,
     );
-    const purchase = toStorePurchase(
-      transaction,
-      STATE_BY_SUBSCRIPTION_STATUS[subscription.status],
-    );
-    if (purchase?.state !== 'grace') {
-      return purchase;
+    const state = STATE_BY_SUBSCRIPTION_STATUS[status];
+    if (state !== 'grace') {
+      return {transaction, state};
     }
-    const renewal = gracePeriodRenewalSchema.parse(
-      await verifySignedData(
-        subscription.signedRenewalInfo,
-        this.options.rootCertificate,
-      ),
-    );
-    return {...purchase, expiresAt: renewal.gracePeriodExpiresDate};
+    return {
+      transaction,
+      state,
+      gracePeriodEnd:
+        await this.decoder.decodeGracePeriodEnd(signedRenewalInfo),
+    };
   }
 
   /** Reads the latest transaction, so that an earlier refund cannot revoke a repurchase. */
-  private async fetchOneTimePurchase(
+  private async fetchOneTimeStatus(
     environment: StoreEnvironment,
     originalTransactionId: string,
-  ): Promise<StorePurchase | null> {
+  ): Promise<TransactionStatus | null> {
     const signedTransactions = await this.apiClient.listOneTimeTransactions(
       environment,
       originalTransactionId,
     );
-    const transactions = await Promise.all(
-      signedTransactions.map(jws => this.decodeTransaction(jws)),
+    const history = await Promise.all(
+      signedTransactions.map(jws => this.decoder.decodeTransaction(jws)),
     );
-    const [latestTransaction] = transactions
-      .filter(
-        transaction =>
-          transaction.originalTransactionId === originalTransactionId,
-      )
+    const [transaction] = history
+      .filter(entry => entry.originalTransactionId === originalTransactionId)
       .toSorted(
         (left, right) =>
           right.purchaseDate.getTime() - left.purchaseDate.getTime(),
       );
-    return latestTransaction
-      ? toStorePurchase(latestTransaction, 'active')
-      : null;
-  }
-
-  /** Returns null for a product outside the catalog. */
-  private async decodeReference(
-    jws: string,
-  ): Promise<PurchaseReference | null> {
-    const {productId, originalTransactionId, environment} =
-      await this.decodeTransaction(jws);
-    const product = findProduct(productId);
-    if (!product) {
+    if (!transaction) {
       return null;
     }
     return {
-      store: 'appStore',
-      storeToken: originalTransactionId,
-      isSubscription: product.kind === 'allAccess',
-      environment,
+      transaction,
+      state: transaction.revocationDate ? 'revoked' : 'active',
     };
-  }
-
-  private async decodeTransaction(jws: string): Promise<AppStoreTransaction> {
-    const transaction = transactionSchema.parse(
-      await verifySignedData(jws, this.options.rootCertificate),
-    );
-    this.assertBundleId(transaction.bundleId);
-    return transaction;
-  }
-
-  private assertBundleId(bundleId: string): void {
-    if (bundleId !== this.options.bundleId) {
-      throw new Error(
-        `Expected bundleId ${this.options.bundleId}, received ${bundleId}.`,
-      );
-    }
   }
 }
 
-function toStorePurchase(
-  transaction: AppStoreTransaction,
-  state: StorePurchase['state'],
-): StorePurchase | null {
-  const product = findProduct(transaction.productId);
-  if (!product) {
-    return null;
-  }
-  return {
-    store: 'appStore',
-    environment: transaction.environment,
-    storeToken: transaction.originalTransactionId,
-    transactionId: transaction.transactionId,
-    product,
-    state: transaction.revocationDate ? 'revoked' : state,
-    expiresAt: transaction.expiresDate ?? null,
-    accountToken: transaction.appAccountToken ?? null,
-    previousStoreToken: null,
-    needsAcknowledgement: false,
-    observedAt: transaction.signedDate,
-  };
+/** True while the API still reports the expired or refunded transaction that preceded `receipt`. */
+function hasEndedBefore(
+  {state, transaction}: TransactionStatus,
+  receipt: AppStoreTransaction,
+): boolean {
+  return (
+    (state === 'expired' || state === 'revoked') &&
+    transaction.purchaseDate < receipt.purchaseDate
+  );
 }

@@ -70,7 +70,7 @@ export class GooglePlayApiClient {
     const query = new URLSearchParams({type: '1'});
     while (true) {
       const page = voidedPurchasePageSchema.parse(
-        await this.sendRequest(`/voidedpurchases?${query}`),
+        await this.sendRequest(`/voidedpurchases?${query.toString()}`),
       );
       voidedPurchases.push(...page.voidedPurchases);
       if (!page.tokenPagination?.nextPageToken) {
