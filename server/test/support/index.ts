@@ -1,3 +1,4 @@
+export {createConsentingUser} from './consenting-user.ts';
 export {submitQuiz} from './quiz.ts';
 export type {TestClient} from './test-client.ts';
 export {TestClock} from './test-clock.ts';

@@ -1,0 +1,163 @@
+import {describe, expect, it} from 'vitest';
+import {FakeContentWriter} from '../../../test/fake-content-writer.ts';
+import {
+  createSignedInUser,
+  createTestLanguageService,
+  createTestServer,
+  submitQuiz,
+} from '../../../test/support/index.ts';
+import {attempts} from '../attempts/tables.ts';
+import {guides} from '../guides/tables.ts';
+import {users} from './tables.ts';
+
+function createProvider(providerName: string) {
+  return createTestLanguageService(new FakeContentWriter(), {providerName});
+}
+
+describe('PATCH /me', () => {
+  it('changes only the fields that are sent', async () => {
+    const {client, user} = await createSignedInUser();
+
+    await client.patch('/me', {reminderTime: '08:30'});
+
+    expect((await client.get('/me')).body).toEqual({
+      ...user,
+      reminderTime: '08:30',
+    });
+  });
+
+  it('clears the reminder with null', async () => {
+    const {client} = await createSignedInUser();
+    await client.patch('/me', {reminderTime: '08:30'});
+
+    const {body} = await client.patch('/me', {reminderTime: null});
+
+    expect(body.reminderTime).toBeNull();
+  });
+
+  it('ignores a field that cannot be changed', async () => {
+    const {client} = await createSignedInUser({email: 'player@example.com'});
+
+    const {body} = await client.patch('/me', {email: 'other@example.com'});
+
+    expect(body.email).toBe('player@example.com');
+  });
+
+  it.each([
+    [{reminderTime: '24:00'}, 'reminderTime: Expected HH:mm'],
+    [{timezone: 'Mars/Olympus'}, 'timezone: Expected an IANA time zone'],
+    [{timezone: 'constructor'}, 'timezone: Expected an IANA time zone'],
+  ])('rejects %j', async (update, expectedMessage) => {
+    const {client} = await createSignedInUser();
+
+    expect((await client.patch('/me', update)).body.message).toBe(
+      expectedMessage,
+    );
+  });
+});
+
+describe('consent', () => {
+  it.each([true, false])(
+    'is confirmed by sending aiConsent %s',
+    async aiConsent => {
+      const {client} = await createSignedInUser({
+        languageService: createProvider('First'),
+      });
+
+      const {body} = await client.patch('/me', {
+        aiConsent,
+        languageServiceProvider: 'First',
+      });
+
+      expect(body).toMatchObject({
+        aiConsent,
+        isConsentRequired: false,
+        languageServiceProvider: 'First',
+      });
+    },
+  );
+
+  it('is not asked again on another phone', async () => {
+    const {signInUser, user} = await createSignedInUser({aiConsent: true});
+
+    const otherPhone = await signInUser({email: user.email});
+
+    expect(otherPhone.user.isConsentRequired).toBe(false);
+  });
+
+  it('is asked again when the provider changes', async () => {
+    const {token} = await createSignedInUser({
+      aiConsent: true,
+      languageService: createProvider('First'),
+    });
+    const {createClient} = await createTestServer({
+      languageService: createProvider('Second'),
+    });
+
+    const {body} = await createClient({token}).get('/me');
+
+    expect(body.isConsentRequired).toBe(true);
+  });
+
+  it('stays required when the app named another provider', async () => {
+    const {client} = await createSignedInUser({
+      languageService: createProvider('Second'),
+    });
+
+    const {body} = await client.patch('/me', {
+      aiConsent: true,
+      languageServiceProvider: 'First',
+    });
+
+    expect(body.isConsentRequired).toBe(true);
+  });
+});
+
+describe('DELETE /me', () => {
+  it('ends every session at once', async () => {
+    const {client, signInUser, user} = await createSignedInUser();
+    const otherPhone = await signInUser({email: user.email});
+
+    await client.delete('/me');
+
+    expect((await client.get('/me')).status).toBe(401);
+    expect((await otherPhone.client.get('/me')).status).toBe(401);
+  });
+
+  it('gives the address an empty Home before the job has run', async () => {
+    const {client, signInUser, user} = await createSignedInUser();
+    await submitQuiz(client);
+    await client.delete('/me');
+
+    const newAccount = await signInUser({email: user.email});
+
+    const {body} = await newAccount.client.get('/home');
+    expect(body.pills[0].completedSetCount).toBe(0);
+  });
+
+  it('removes the user’s rows in a job', async () => {
+    const {client, database, runJobs} = await createSignedInUser({
+      entitlements: [{kind: 'allAccess'}],
+    });
+    const {body: attempt} = await submitQuiz(client);
+    await client.get(`/attempts/${attempt.id}/guide`);
+    await client.delete('/me');
+
+    await runJobs();
+
+    const rowCounts = await Promise.all(
+      [users, attempts, guides].map(table => database.$count(table)),
+    );
+    expect(rowCounts).toEqual([0, 0, 0]);
+  });
+
+  it('keeps a new account with the same address when the job runs', async () => {
+    const {client, runJobs, signInUser, user} = await createSignedInUser();
+    await client.delete('/me');
+    const newAccount = await signInUser({email: user.email});
+
+    await runJobs();
+
+    expect((await newAccount.client.get('/me')).status).toBe(200);
+  });
+});
