@@ -49,7 +49,7 @@ export function createSessionManager(
       const session = getActiveSession();
       if (session?.credentials.token === token) {
         // Drafts and the queue stay stored for this user's next sign-in.
-        endSession(session, 'sessionEnded', 'queries');
+        void endSession(session, 'sessionEnded', 'queries');
       }
     };
     return createApiClient({

@@ -11,7 +11,7 @@ declare module 'i18next' {
 
 export const i18n = createInstance();
 
-i18n.use(initReactI18next).init({
+void i18n.use(initReactI18next).init({
   lng: 'en',
   resources: {en: {translation: {...en}}},
   initAsync: false,
