@@ -1,10 +1,16 @@
 import {existsSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {LineCounter, parseDocument} from 'yaml';
 import type {z} from 'zod';
-import {straightenQuoteDelimiters} from './quote-delimiters.ts';
+import {parseYaml} from './parse-yaml.ts';
 import type {SeedIssue} from './seed-error.ts';
 import {formatEntry, listSeedValues, type SeedValue} from './seed-values.ts';
+
+function describeAbsentValue({input}: {input?: unknown}): string | undefined {
+  if (input === undefined) {
+    return 'is missing';
+  }
+  return input === null ? 'is empty' : undefined;
+}
 
 /**
  * Reads the files of one seed directory. A failed read adds to `issues` and
@@ -33,7 +39,7 @@ export class SeedReader {
     try {
       return new TextDecoder('utf-8', {fatal: true})
         .decode(bytes)
-        .replaceAll('\r\n', '\n');
+        .replace(/\r\n?/g, '\n');
     } catch {
       this.issues.push({file, entry: '', cause: 'file is not saved as UTF-8'});
       return undefined;
@@ -46,30 +52,17 @@ export class SeedReader {
       return undefined;
     }
 
-    const lineCounter = new LineCounter();
-    const document = parseDocument(straightenQuoteDelimiters(source), {
-      lineCounter,
-      prettyErrors: false,
-    });
-    const [syntaxError] = [...document.errors, ...document.warnings];
-    if (syntaxError) {
-      const {line} = lineCounter.linePos(syntaxError.pos[0]);
-      this.issues.push({
-        file,
-        entry: `line ${line}`,
-        cause: `invalid YAML: ${syntaxError.message}`,
-      });
+    const yaml = parseYaml(source);
+    if ('cause' in yaml) {
+      this.issues.push({file, entry: `line ${yaml.line}`, cause: yaml.cause});
       return undefined;
     }
 
-    const data: unknown = document.toJS();
-    const result = schema.safeParse(data, {
-      error: ({input}) => (input === undefined ? 'is missing' : undefined),
-    });
+    const result = schema.safeParse(yaml.data, {error: describeAbsentValue});
     for (const issue of result.error?.issues ?? []) {
       this.issues.push({
         file,
-        entry: formatEntry(data, issue.path),
+        entry: formatEntry(yaml.data, issue.path),
         cause: issue.message,
       });
     }
