@@ -33,10 +33,10 @@ sets:
             interpretation: You may like to find out how you feel about your luck before anybody tells you.
             recollection: On your first day in the coin orchard, you latched the gate behind you and got to know the trees in private.
           - id: money-1-inheritance-sign
-            label: Paint “Pick your own” on the orchard gate
+            label: Hang a pick-your-own sign on the gate
             traits: [generous, playful]
             interpretation: Perhaps luck only starts to feel real once other people are up the ladder with you.
-            recollection: You had owned the coin orchard for about ten minutes when you painted “Pick your own” across the gate.
+            recollection: You had owned the coin orchard for about ten minutes when you hung a pick-your-own sign on the gate.
       - id: money-1-ripening
         scenario: The coins ripen from copper to silver to gold, if they hang long enough. Yours are nearly there. A magpie has noticed.
         imageKey: ripening-coins
@@ -48,7 +48,7 @@ sets:
             interpretation: You seem able to live with suspense when the thing you want is in plain sight.
             recollection: With a magpie eyeing your half-ripe coins, you planted yourself under the branch and held out for gold.
           - id: money-1-ripening-silver
-            label: Ponder whether silver would do, or only gold
+            label: Sit and wonder if silver coins would do
             traits: [reflective, tender]
             interpretation: Before wanting more, you may check whether you are already fond of what you have.
             recollection: While the coins ripened and the magpie edged closer, you sat in the grass wondering whether silver might be plenty.
@@ -78,7 +78,7 @@ sets:
             interpretation: The best use you can imagine for money may be to mend one small, old sadness.
             recollection: You wheeled a day’s windfall round every junk shop in town, looking for the toy a friend had lost at six.
           - id: money-1-windfall-lunch
-            label: Stand the entire village lunch
+            label: Treat the entire village to lunch
             traits: [generous, bold]
             interpretation: When you picture plenty, you seem to picture a long table with everybody at it.
             recollection: Given until sunset to use a barrowful of gold, you pushed it into the village and stood everybody lunch.
@@ -216,7 +216,7 @@ sets:
             interpretation: Things might get their value, in your eyes, from who was there at the time.
             recollection: On learning that an old bus ticket was your greatest treasure, you posted it to the person who had sat beside you.
           - id: money-2-scales-weigh
-            label: Try the scales on everything you have on
+            label: Weigh everything you own, down to your shoes
             traits: [curious, steady]
             interpretation: You may be less interested in a good price than in how prices get decided.
             recollection: After the heron’s scales preferred a bus ticket to a crown, you tried them on your keys, your scarf and both shoes.
@@ -321,7 +321,7 @@ sets:
             interpretation: A modest figure that you can count on seems to be worth standing firm for.
             recollection: Asked to put a price on your own tune, you named one firefly a week and could not be budged.
           - id: money-2-tune-taught
-            label: Ask only for credit to whoever taught you
+            label: Ask only that your teacher gets the credit
             traits: [tender, bold]
             interpretation: The terms you fight hardest for may have nothing to do with the amount.
             recollection: Your only price for the tune you hum was a promise that the collector would always say who taught it to you.
@@ -359,7 +359,7 @@ sets:
             interpretation: Your way of easing a worry might be to give it a figure at the same time each day.
             recollection: To get the dragon off on her holiday, you promised to send her a full count of the hoard every evening.
           - id: money-3-key-ice
-            label: Slip the dragon your own ice cream money
+            label: Treat the dragon to a holiday ice cream
             traits: [generous, tender]
             interpretation: You may notice that those who have the most are hardly ever treated.
             recollection: Seeing off a dragon who owned a mountain of gold, you slipped her a coin of your own for an ice cream.
@@ -379,7 +379,7 @@ sets:
             interpretation: Being ridiculous may be how you take the fright out of a serious sum.
             recollection: When the gold lay awake missing its dragon, you stretched out on top and did your best impression of her snore.
           - id: money-3-night-porch
-            label: Say goodnight and sleep out under the stars
+            label: Wish the gold goodnight and sleep outside
             traits: [independent, tender]
             interpretation: You seem able to be responsible for something without letting it have your nights.
             recollection: With a fortune clinking under your mattress, you wished it goodnight and carried your blanket outside to sleep.
@@ -429,7 +429,7 @@ sets:
             interpretation: A loss seems to stop stinging for you at the moment it makes sense.
             recollection: As the runaway coins wound down the mountain, you sat on the step and traced how the door had come to be open.
           - id: money-3-escape-confess
-            label: 'Wire the dragon at once: “My fault”'
+            label: Wire the dragon at once and own up
             traits: [bold, reflective]
             interpretation: You might prefer to say a bad number aloud before it has time to grow.
             recollection: Having let a hundred of her coins escape, you wired the dragon within the hour to say that it was your fault.
@@ -449,7 +449,7 @@ sets:
             interpretation: Long thought about money may lead you somewhere surprisingly plain.
             recollection: Asked by postcard what the gold had been for, you thought about it all day and wrote back, “A mattress.”
           - id: money-3-postcard-lonely
-            label: Tell the dragon, “I think you were lonely”
+            label: Tell the dragon you think she was lonely
             traits: [tender, bold]
             interpretation: You seem to see the feeling that a pile of things is standing in for.
             recollection: When the dragon wondered why she had gathered so much, you wrote back that you thought she had been lonely.

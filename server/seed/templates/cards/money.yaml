@@ -9,12 +9,12 @@ steady:
     generous: The Village Granary
   firstSentences:
     - You can stand in the middle of August and remember February.
-    - You come home from the market with the thing you went for.
+    - You can cross a whole market without forgetting what you came for.
     - A dragon could leave you the key and enjoy her holiday.
   secondSentences:
     - However good the harvest, one jar goes on the high shelf.
     - Somewhere in your head, a running total is being kept.
-    - Whatever you borrow goes back early, and wiped.
+    - Whatever you borrow goes back early, and cleaner.
 curious:
   titles:
     steady: The Small Print Sleuth
@@ -35,7 +35,7 @@ curious:
 bold:
   titles:
     steady: The Golden Nerve
-    curious: The Fortune Seeker
+    curious: The Doubloon Diver
     tender: The Dragon’s Equal
     playful: The Merry Haggler
     reflective: The Top Branch Picker

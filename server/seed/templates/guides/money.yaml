@@ -3,7 +3,7 @@ sets:
     traits:
       steady:
         strength: A good month does not seem to go to your head, or a thin one to your knees. You think in whole years, with the winter already pencilled in, and can get real pleasure from a cupboard with one spare of everything. Whatever amount you have, it tends to last longer in your hands.
-        blindSpot: The trouble with preparing for February is that there is always another one. You may have passed the point you once called enough without looking up, because the line moved as you approached it. Some of what you are keeping for best is going soft in the drawer.
+        blindSpot: The trouble with preparing for a rainy day is that there is always another one. You may have passed the point you once called enough without looking up, because the line moved as you approached it. Some of what you are keeping for best is going soft in the drawer.
         tryThisMonth: You might look out one thing that you have been saving for an occasion, such as the good soap or the notebook too nice to write in. Start it on a day with nothing to recommend it. See whether you feel poorer afterwards, or whether it has only now become yours.
         question: How would you recognise the day that you have been putting things by for?
       curious:
@@ -13,7 +13,7 @@ sets:
         question: What do you already own that you have never got to the bottom of?
       bold:
         strength: You appear to be on good terms with your own appetite. Asked what you would like from life, you give an answer with a size and a view, while others are still murmuring that they cannot complain. Wanting things so plainly means that you recognise luck on sight and get up to meet it.
-        blindSpot: Arriving may be your least favourite part. The thing you wanted for two years gets about a weekend of your attention before something higher up catches the light. People who helped hold the ladder can be left wondering when the picnic was supposed to be.
+        blindSpot: Having it may be your least favourite part. The thing you wanted for two years gets about a weekend of your attention before something higher up catches the light. People who helped hold the ladder can be left wondering when the picnic was supposed to be.
         tryThisMonth: Perhaps write down three things in your present life that you once wanted badly. Go and stand next to one of them, if it can be stood next to, for as long as a kettle takes to boil. Let the person who did all that wanting have a proper look before you move on.
         question: Which of the things you reached for still tastes as good as it looked?
       tender:
@@ -23,9 +23,9 @@ sets:
         question: Whose permission are you waiting for before you enjoy what you have?
       playful:
         strength: You may get more out of a small amount than anyone you know. A coin in an old coat is a public holiday, and the last odds and ends in the fridge become a tasting menu. Feeling rich seems to be a knack with you, and one that works fairly independently of the facts.
-        blindSpot: Next winter can seem like something that will happen to a distant relative. You wish that person well, and assume they will think of something. When they turn out to be you, there may be a bleak week or two that no amount of style quite covers.
+        blindSpot: In mid-celebration, next winter can seem like something that will happen to a distant relative. You wish that person well, and assume they will think of something. When they turn out to be you, there may be a bleak week or two that no amount of style quite covers.
         tryThisMonth: For fun, you could hide something you already have where you will come across it in three months. A teabag of the good sort in a winter pocket would do, with a rude note. It is a way of getting acquainted with your future self, who may prove to be excellent company.
-        question: If next year’s you could join the party, what would they ask you to leave?
+        question: If next year’s you could join the party, what would they ask you to save them?
       reflective:
         strength: You have probably given real thought to how much would do. Looking back over your happiest stretches, you may have noticed that they were seldom the best supplied, and drawn conclusions. So when envy calls, you tend to sit it down and ask what it has come about, which is often something other than money.
         blindSpot: Few wishes survive one of your interviews. Questioned for long enough, nearly any desire will confess to being vanity or boredom, and so you send it away. You can end up with less than you would have enjoyed, and a very good explanation of why.
@@ -64,7 +64,7 @@ sets:
         tryThisMonth: You could practise admiring something without taking it home. Tell the maker exactly what you like about it, say thank you and walk on. If you can bear to, glance back from a little way off. They may well look like somebody who has just been paid a compliment and is having a nice day.
         question: What would you ask for if you knew that nobody would wince?
       playful:
-        strength: You seem to have an eye for the small thing that pays out for years. Somewhere in your home is an object of no use whatever, shaped perhaps like a lobster, that has started more conversations than the furniture. Errands turn into outings around you, and even the reduced shelf acquires the glamour of a tombola.
+        strength: You seem to have an eye for the small thing that pays out for years. Somewhere you may have an object of no use whatever, shaped perhaps like a lobster, that has started more conversations than the furniture. Errands turn into outings around you, and even the reduced shelf acquires the glamour of a tombola.
         blindSpot: The fun may be nearly all in the moment of saying yes. By the time a parcel arrives you can have forgotten what is in it, and each lark was so small that it hardly counted. Added together they make a figure that you prefer to tell as a joke.
         tryThisMonth: One idea is an imaginary spree. Walk down a street of shop windows with a friend, award yourselves one thing from each and defend your choices. On the way home, check how much of the usual fizz you got. It would be interesting to know which part of it ever needed a till.
         question: Which of your silly treasures is still funny, and what does it have that the others lacked?
@@ -75,7 +75,7 @@ sets:
         question: What has deciding cost you lately, if you count the hours at a fair rate?
       independent:
         strength: Being told that everyone has one tends to put you off. You seem to carry your own scales, and will wear a coat for fifteen years while going to great lengths over something nobody else can see the point of. Your spending, large or small, would make a recognisable portrait of you and nobody else.
-        blindSpot: Being treated may feel to you like being put on a lead. You have your half ready before the other person has found their pocket, and mean it as good manners. To someone who wanted to give you lunch, it can look like being paid off.
+        blindSpot: Being paid for may feel to you like being put on a lead. You have your half ready before the other person has found their pocket, and mean it as good manners. To someone who wanted to give you lunch, it can look like a refusal.
         tryThisMonth: If someone says “this one’s on me”, you might try keeping both hands on the table. Count slowly to five, by which time it will have happened. Later in the week, see whether they have in fact made any attempt to own you, or whether it seems to have been just a sandwich.
         question: From whom could you accept a favour and not start counting the days?
       generous:
@@ -96,12 +96,12 @@ sets:
         tryThisMonth: If there is a solved mystery lying about in your life, you could give its dull last step five minutes. To keep yourself entertained, write down beforehand how long you expect it to take and how bad it will be out of ten. Then you will at least have a result to compare with the forecast.
         question: Which of your puzzles have you solved completely and done nothing about?
       bold:
-        strength: Losses seem to get little grip on you. You open the envelope on the doormat, say the bad number aloud and are making a call before your coat is off. Perhaps your sense of safety lives in your ability to start again, which is one possession that cannot be left on a train.
+        strength: A loss rarely seems to hold you for long. You open the envelope on the doormat, say the bad number aloud and are making a call within the minute. Perhaps your sense of safety lives in your ability to start again, which is one possession that cannot be left on a train.
         blindSpot: Because you bounce, you may forget that others land. A setback that you have turned into a good story by Friday can still be keeping somebody close to you awake. Their caution may look like a lack of faith, when they are simply the one who remembers the last time.
         tryThisMonth: You could ask a more careful person what makes them feel safe, and listen to the whole answer without offering to cure it. Find out where they learned it. You might come away with some respect for the bolted door, or at least with an idea of what they hear when you say it will be fine.
-        question: When you last started again from nothing, who else had to start with you?
+        question: The last time you shrugged off a loss, who was still thinking about it?
       tender:
-        strength: People can probably tell you that they are in a mess. You seem to know how many times a request has been rehearsed on the way to your door, and you make the last few feet easy. Whether or not you have anything to lend, they leave the same height as when they came in.
+        strength: People can probably tell you that they are in a mess. You seem to know how many times a request has been rehearsed on the way to your door, and you make the last few feet easy. Whether or not you have anything to lend, they leave standing as tall as they ever did.
         blindSpot: Asking for something back may be beyond you. You would sooner lose the book or the twenty than see a friend blush, so you say nothing and feel it each time you meet. They may have simply forgotten, and be puzzled by the slight ache in your hello.
         tryThisMonth: If something of yours is living at another person’s house, you might draft the one friendly line that would bring it home. Sending it is optional. Read it over as though it had been sent to you, and see whether you feel wounded, or only glad that somebody mentioned it.
         question: What are you holding on to because letting it go would feel like leaving someone?
