@@ -54,12 +54,15 @@ export function mockAttemptRoutes(
   {server}: TestDevice,
   overrides: Partial<Attempt> = {},
 ) {
-  server
-    .onAny(ATTEMPT_PATH)
-    .reply(({url}) => [
+  for (const route of [
+    server.onPut(ATTEMPT_PATH),
+    server.onGet(ATTEMPT_PATH),
+  ]) {
+    route.reply(({url}) => [
       200,
       createAttempt({id: url?.split('/')[2], ...overrides}),
     ]);
+  }
 }
 
 /** Signs out from Home and waits for Welcome. */

@@ -32,7 +32,7 @@ export function getStoryStyles(
       flex: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      gap: 11 * scale,
+      gap: 13 * scale,
       paddingTop: 46 * scale,
       paddingHorizontal: 22 * scale,
     },

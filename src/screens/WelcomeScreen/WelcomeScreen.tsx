@@ -10,6 +10,7 @@ import {
   SvgPicture,
   Text,
   TextField,
+  useIsCompactWindow,
 } from '../../shared/ui';
 import {useEmailForm} from './hooks/useEmailForm';
 import {useSignedOutNotice} from './hooks/useSignedOutNotice';
@@ -19,6 +20,7 @@ import {styles} from './styles';
 export const WelcomeScreen: FC = () => {
   const {t} = useTranslation();
   const form = useEmailForm();
+  const isCompact = useIsCompactWindow();
   const notice = useSignedOutNotice();
 
   return (
@@ -62,10 +64,12 @@ export const WelcomeScreen: FC = () => {
         <Logo width={44} />
         <Text variant="title">{t('common.appName')}</Text>
       </View>
-      <Text role="heading" variant="display">
-        {t('signIn.purposeLine')}
-      </Text>
-      {notice === undefined && (
+      {(notice === undefined || !isCompact) && (
+        <Text role="heading" variant="display">
+          {t('signIn.purposeLine')}
+        </Text>
+      )}
+      {notice === undefined && !isCompact && (
         <Text color="secondaryText">{t('signIn.introduction')}</Text>
       )}
     </HeroScreen>

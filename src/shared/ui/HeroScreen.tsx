@@ -15,7 +15,7 @@ interface HeroScreenProps extends Pick<
   sheetHeight: number;
 }
 
-const MIN_PICTURE_HEIGHT = 130;
+const MIN_PICTURE_HEIGHT = 160;
 
 /** A screen whose content is a sheet that scrolls over a fixed picture. */
 export const HeroScreen: FC<HeroScreenProps> = ({
@@ -69,7 +69,7 @@ const useHeroScreenStyles = defineStyles(({colors}) => ({
   sheet: {
     flexGrow: 1,
     padding: spacing.gutter,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
     gap: spacing.sm,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -30,7 +30,10 @@ export const NavigationRow: FC<NavigationRowProps> = ({
 
   return (
     <View style={styles.container}>
-      <ScalePressable onPress={onPress} style={[card, styles.row]}>
+      <ScalePressable
+        aria-label={[caption, title, description].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={[card, styles.row]}>
         {leading}
         <View style={styles.texts}>
           {caption !== undefined && (

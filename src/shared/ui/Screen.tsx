@@ -12,6 +12,7 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {defineStyles, spacing, useTheme} from './theme';
+import {VerticalGradient} from './VerticalGradient';
 
 export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
@@ -36,7 +37,7 @@ export const Screen: FC<ScreenProps> = ({
   scrollRef,
   children,
 }) => {
-  const {isDark} = useTheme();
+  const {colors, isDark} = useTheme();
   const styles = useScreenStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -72,7 +73,18 @@ export const Screen: FC<ScreenProps> = ({
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
       {footer ? (
-        <View style={[styles.footer, bottomPadding]}>{footer}</View>
+        <View style={[styles.footer, bottomPadding]}>
+          {isScrollable && (
+            <View style={styles.scrollEdge}>
+              <VerticalGradient
+                topColor={colors.background}
+                bottomColor={colors.background}
+                topOpacity={0}
+              />
+            </View>
+          )}
+          {footer}
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -83,13 +95,21 @@ const useScreenStyles = defineStyles(({colors}) => ({
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
     gap: spacing.sm,
+  },
+  scrollEdge: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    top: -spacing.sm,
+    height: spacing.sm,
+    pointerEvents: 'none',
   },
   fixedContent: {flex: 1},
   footer: {
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.xxs,
     gap: spacing.sm,
     backgroundColor: colors.background,
   },

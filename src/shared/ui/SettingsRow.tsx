@@ -45,7 +45,10 @@ export const SettingsRow: FC<SettingsRowProps> = ({
   );
 
   return onPress ? (
-    <ScalePressable onPress={() => onPress()} style={styles.row}>
+    <ScalePressable
+      aria-label={description ? `${label}, ${description}` : label}
+      onPress={() => onPress()}
+      style={styles.row}>
       {content}
       {!control && <Icon name="chevron-right" color={colors.secondaryText} />}
     </ScalePressable>

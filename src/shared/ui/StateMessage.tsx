@@ -21,27 +21,29 @@ export const StateMessage: FC<StateMessageProps> = ({
   message,
   children,
 }) => (
-  <View aria-live="polite" style={styles.container}>
-    <SpotIllustration name={illustration} />
-    <Text role="heading" variant="title" isCentered style={styles.title}>
-      {title}
-    </Text>
-    <Text color="secondaryText" isCentered style={styles.message}>
-      {message}
-    </Text>
-    {children ? <View style={styles.actions}>{children}</View> : null}
+  <View style={styles.container}>
+    <View aria-live="polite" style={styles.body}>
+      <SpotIllustration name={illustration} heightRatio={0.25} />
+      <Text role="heading" variant="title" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text color="secondaryText" isCentered style={styles.message}>
+        {message}
+      </Text>
+    </View>
+    {children}
   </View>
 );
 
 const styles = StyleSheet.create({
-  container: {
+  container: {flexGrow: 1, gap: spacing.sm},
+  body: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.xs,
     gap: spacing.xs,
   },
   title: {marginTop: spacing.sm},
-  message: {maxWidth: 300},
-  actions: {minWidth: 200, marginTop: spacing.md, gap: spacing.xs},
+  message: {maxWidth: 290},
 });

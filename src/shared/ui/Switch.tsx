@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Switch as PaperSwitch} from 'react-native-paper';
 
-import {spacing} from './theme';
+import {areaTones, palette, spacing, useTheme} from './theme';
 
 interface SwitchProps {
   label: string;
@@ -9,11 +9,17 @@ interface SwitchProps {
   onChange: (isOn: boolean) => void;
 }
 
-export const Switch: FC<SwitchProps> = ({label, isOn, onChange}) => (
-  <PaperSwitch
-    aria-label={label}
-    hitSlop={spacing.sm}
-    value={isOn}
-    onValueChange={onChange}
-  />
-);
+export const Switch: FC<SwitchProps> = ({label, isOn, onChange}) => {
+  const {colors} = useTheme();
+
+  return (
+    <PaperSwitch
+      aria-label={label}
+      hitSlop={spacing.sm}
+      color={palette.white}
+      trackColor={{true: areaTones.purpose.main, false: colors.track}}
+      value={isOn}
+      onValueChange={onChange}
+    />
+  );
+};

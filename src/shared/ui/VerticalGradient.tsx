@@ -5,6 +5,7 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 interface VerticalGradientProps {
   topColor: string;
   bottomColor: string;
+  topOpacity?: number;
   bottomOpacity?: number;
   /** Fraction of the height at which `topColor` starts to blend. */
   startOffset?: number;
@@ -14,6 +15,7 @@ interface VerticalGradientProps {
 export const VerticalGradient: FC<VerticalGradientProps> = ({
   topColor,
   bottomColor,
+  topOpacity = 1,
   bottomOpacity = 1,
   startOffset = 0,
 }) => {
@@ -29,7 +31,11 @@ export const VerticalGradient: FC<VerticalGradientProps> = ({
       style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={gradientId} x1={0} y1={0} x2={0} y2={1}>
-          <Stop offset={startOffset} stopColor={topColor} />
+          <Stop
+            offset={startOffset}
+            stopColor={topColor}
+            stopOpacity={topOpacity}
+          />
           <Stop
             offset={1}
             stopColor={bottomColor}

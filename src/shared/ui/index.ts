@@ -29,4 +29,5 @@ export {Switch} from './Switch';
 export {Text} from './Text';
 export {TextField} from './TextField';
 export * from './theme';
+export {useIsCompactWindow} from './useIsCompactWindow';
 export {VerticalGradient} from './VerticalGradient';

@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {PixelRatio, StyleSheet, View} from 'react-native';
 
 import {useServices} from '../../../shared/services';
-import {Button, useShowSnackbar} from '../../../shared/ui';
+import {Button, useIsCompactWindow, useShowSnackbar} from '../../../shared/ui';
 import {
   STORY_GRID,
   STORY_PIXEL_SIZE,
@@ -32,6 +32,7 @@ export const ShareStoryButton: FC<ShareStoryButtonProps> = ({
   const {t} = useTranslation();
   const {shareSheet, viewCapture} = useServices();
   const showSnackbar = useShowSnackbar();
+  const isCompact = useIsCompactWindow();
   const exportViewRef = useRef<ComponentRef<typeof View>>(null);
   const [isExporting, setIsExporting] = useState(false);
   const exportScale =
@@ -58,7 +59,7 @@ export const ShareStoryButton: FC<ShareStoryButtonProps> = ({
     <View style={styles.container}>
       <Button
         label={t('result.share')}
-        icon="export-variant"
+        icon={isCompact ? undefined : 'export-variant'}
         appearance={appearance}
         isLoading={isExporting}
         onPress={() => setIsExporting(true)}

@@ -5,7 +5,7 @@ import {FadeIn, radii, spacing} from '../../../shared/ui';
 import {STORY_GRID, StoryScaleContext} from '../model/storyLayout';
 
 /** Below this height the story's text is too small to read, so the screen scrolls instead. */
-const MIN_HEIGHT = 460;
+const MIN_HEIGHT = 410;
 
 /** Reveals a story at the largest size that fits the free space. */
 export const StoryPreview: FC<PropsWithChildren> = ({children}) => {

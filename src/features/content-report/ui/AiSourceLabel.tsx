@@ -65,7 +65,10 @@ export const AiSourceLabel: FC<AiSourceLabelProps> = ({
   }
   return (
     <>
-      <ScalePressable onPress={() => setIsSheetOpen(true)} style={styles.label}>
+      <ScalePressable
+        aria-label={`${t('report.aiLabel')}, ${t('report.open')}`}
+        onPress={() => setIsSheetOpen(true)}
+        style={styles.label}>
         <Icon name="feather" size={16} color={colors.secondaryText} />
         <Text variant="small" color="secondaryText">
           {t('report.aiLabel')} ·{' '}

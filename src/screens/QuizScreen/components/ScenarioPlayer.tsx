@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 import {
   AccessibilityInfo,
   StyleSheet,
-  useWindowDimensions,
   View,
   type ScrollView,
 } from 'react-native';
@@ -24,6 +23,7 @@ import {
   SegmentedProgress,
   spacing,
   Text,
+  useIsCompactWindow,
 } from '../../../shared/ui';
 import {useQuizStyles} from '../styles';
 import {ChoiceRow} from './ChoiceRow';
@@ -33,13 +33,11 @@ interface ScenarioPlayerProps {
   set: QuestionSet;
 }
 
-const COMPACT_WINDOW_HEIGHT = 700;
-
 export const ScenarioPlayer: FC<ScenarioPlayerProps> = ({pillId, set}) => {
   const {t} = useTranslation();
   const styles = useQuizStyles();
   const navigation = useRootNavigation();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isCompact = useIsCompactWindow();
   const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const storedDraft = usePillDrafts(pillId).find(
     ({setIndex}) => setIndex === set.index,

@@ -8,7 +8,7 @@ import {ShareStoryButton} from '../../../features/card-sharing';
 import type {PillId, ResultCard} from '../../../shared/api';
 import {useRootNavigation} from '../../../shared/routes';
 import {useServices} from '../../../shared/services';
-import {Button} from '../../../shared/ui';
+import {Button, useIsCompactWindow} from '../../../shared/ui';
 import {styles} from '../styles';
 import {ResultStory} from './ResultStory';
 
@@ -25,6 +25,8 @@ export const CardActions: FC<CardActionsProps> = ({pillId, card}) => {
   const navigation = useRootNavigation();
   const isPillUnlocked = useIsPillUnlocked(pillId);
   const [isCopied, setIsCopied] = useState(false);
+  const isCompact = useIsCompactWindow();
+  const copyIcon = isCopied ? 'check' : 'content-copy';
 
   useEffect(() => {
     if (isCopied) {
@@ -72,7 +74,7 @@ export const CardActions: FC<CardActionsProps> = ({pillId, card}) => {
         />
         <Button
           label={t(isCopied ? 'result.copied' : 'result.copy')}
-          icon={isCopied ? 'check' : 'content-copy'}
+          icon={isCompact ? undefined : copyIcon}
           appearance="outlined"
           onPress={handleCopy}
           style={styles.copyButton}

@@ -18,6 +18,7 @@ interface ResultStoryProps {
 }
 
 const LARGE_TITLE_MAX_LENGTH = 18;
+const LARGE_PORTRAIT_MAX_LENGTH = 185;
 
 export const ResultStory: FC<ResultStoryProps> = ({pillId, card}) => {
   const {t} = useTranslation();
@@ -49,13 +50,13 @@ export const ResultStory: FC<ResultStoryProps> = ({pillId, card}) => {
         <StoryText
           role="heading"
           font="heading"
-          size={card.title.length <= LARGE_TITLE_MAX_LENGTH ? 31 : 26}
+          size={card.title.length <= LARGE_TITLE_MAX_LENGTH ? 31 : 27}
           style={styles.centeredText}>
           {card.title}
         </StoryText>
         <StoryText
           font="reading"
-          size={15}
+          size={card.portrait.length <= LARGE_PORTRAIT_MAX_LENGTH ? 16.5 : 14}
           lineHeightRatio={1.45}
           style={styles.centeredText}>
           {card.portrait}

@@ -10,8 +10,8 @@ export const welcomeScene = `<svg viewBox="0 0 400 300">
     <linearGradient id="welcome-beam" x2="0" y2="1"><stop stop-color="${accent}" stop-opacity=".9"/><stop offset="1" stop-color="${accent}" stop-opacity=".1"/></linearGradient>
   </defs>
   <rect width="400" height="210" fill="url(#welcome-sky)"/>
-  <g id="stars" fill="${cream}"><path d="M140 40l2 8 8 2-8 2-2 8-2-8-8-2 8-2zM338 66l1.5 6 6 1.5-6 1.5-1.5 6-1.5-6-6-1.5 6-1.5z"/><circle cx="30" cy="34" r="1.4"/><circle cx="190" cy="22" r="1.2"/><circle cx="286" cy="30" r="1.6"/><circle cx="372" cy="26" r="1.2"/><circle cx="122" cy="104" r="1.2"/><circle cx="366" cy="124" r="1.4"/><circle cx="26" cy="122" r="1.2"/></g>
-  <path id="moon" d="M82 48a26 26 0 1 0 20 38 22 22 0 0 1-20-38z" fill="${cream}"/>
+  <g id="stars" fill="${cream}"><path d="M140 40l2 8 8 2-8 2-2 8-2-8-8-2 8-2zM318 70l1.5 6 6 1.5-6 1.5-1.5 6-1.5-6-6-1.5 6-1.5z"/><circle cx="30" cy="34" r="1.4"/><circle cx="190" cy="22" r="1.2"/><circle cx="286" cy="30" r="1.6"/><circle cx="372" cy="26" r="1.2"/><circle cx="122" cy="104" r="1.2"/><circle cx="366" cy="124" r="1.4"/><circle cx="26" cy="122" r="1.2"/></g>
+  <path id="moon" d="M102 52a26 26 0 1 0 20 38 22 22 0 0 1-20-38z" fill="${cream}"/>
   <circle cx="232" cy="160" r="104" fill="${cream}" opacity=".06"/><circle cx="232" cy="160" r="80" fill="${cream}" opacity=".09"/>
   <g id="dunes"><path d="M0 190q50-10 84-34 60 40 150 40 70-4 108-36 30 20 58 24v116H0z" fill="${purpose.light}"/><path d="M84 156q-4 30-44 56H0v-22q50-10 84-34zM342 160q0 30-40 50l-68-14q70-4 108-36z" fill="${purpose.main}" opacity=".55"/><path d="M0 212q90-22 190 4t210-8v92H0z" fill="${purpose.main}"/></g>
   <path d="M0 262q110-40 230-6t170-4v48H0z" fill="${purpose.dark}" opacity=".55"/>

@@ -10,12 +10,12 @@ export type SpotIllustrationName = keyof typeof spotScenes;
 interface SpotIllustrationProps {
   name: SpotIllustrationName;
   /** Fraction of the window height. */
-  heightRatio?: number;
+  heightRatio: number;
 }
 
 export const SpotIllustration: FC<SpotIllustrationProps> = ({
   name,
-  heightRatio = 0.22,
+  heightRatio,
 }) => {
   const size = Math.round(useWindowDimensions().height * heightRatio);
 

@@ -5,7 +5,7 @@ export const consent = {
   messageWithoutProvider:
     'Octavo composes them from its own library. No language service is connected, so nothing is sent to one. If that changes, we’ll name it and ask you first.',
   toggleLabel: 'AI writing',
-  toggleOnWithProvider: 'New text is written by {{provider}}',
+  toggleOnWithProvider: 'Written by {{provider}}',
   toggleOnWithoutProvider: 'Allowed, but no service is connected',
   toggleOff: 'New text comes from Octavo’s library',
   sent: {

@@ -13,7 +13,7 @@ export const settings = {
   },
   export: {
     label: 'Export my data',
-    description: 'Your answers and texts, as a JSON file',
+    description: 'Everything, as one JSON file',
     error: 'We couldn’t export your data. Check your connection and try again.',
   },
   signOut: {
