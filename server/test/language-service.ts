@@ -35,7 +35,7 @@ export function respondWithMessage(
   };
 }
 
-export function respondWithOutput(output: unknown): Responder {
+function respondWithOutput(output: unknown): Responder {
   return respondWithMessage({content: JSON.stringify(output)});
 }
 

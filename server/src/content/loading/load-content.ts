@@ -57,13 +57,8 @@ function readDailyEntries<Entry>(
   entriesSchema: z.ZodType<Entry[]>,
 ): DailyEntries<Entry> {
   const fileSchema = z.strictObject({entries: entriesSchema});
-  const readEntries = (name: string): Entry[] => {
-    const file = `${directory}/${name}.yaml`;
-    if (!reader.hasFile(file)) {
-      return [];
-    }
-    return reader.readYaml(file, fileSchema)?.entries ?? [];
-  };
+  const readEntries = (name: string): Entry[] =>
+    reader.readYaml(`${directory}/${name}.yaml`, fileSchema)?.entries ?? [];
   return {...mapTraits(readEntries), general: readEntries('general')};
 }
 
@@ -88,12 +83,10 @@ function readTemplates(reader: SeedReader, pillIds: PillId[]): Templates {
   }
   return {
     pills,
-    introduction: reader.hasFile('templates/introduction.yaml')
-      ? reader.readYaml(
-          'templates/introduction.yaml',
-          introductionTemplatesSchema,
-        )
-      : undefined,
+    introduction: reader.readYaml(
+      'templates/introduction.yaml',
+      introductionTemplatesSchema,
+    ),
     capsules: readDailyEntries(
       reader,
       'templates/capsules',

@@ -12,12 +12,12 @@ audioRouter.openapi(getAudioRoute, async context => {
   const {kind, contentId} = context.req.valid('param');
   const {revision} = context.req.valid('query');
 
-  const texts = await audioTextResolvers[kind]?.(
+  const texts = await audioTextResolvers[kind](
     dependencies,
     userContext,
     contentId,
   );
-  const text = texts?.find(candidate => hashAudioText(candidate) === revision);
+  const text = texts.find(candidate => hashAudioText(candidate) === revision);
   if (!text) {
     throw new ApiError(
       'not_found',

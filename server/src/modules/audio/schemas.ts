@@ -1,7 +1,7 @@
 import {z} from '@hono/zod-openapi';
 
 const audioKindSchema = z
-  .enum(['guide', 'chapter', 'rainbow'])
+  .enum(['guide', 'chapter', 'introduction', 'rainbow'])
   .openapi('AudioKind');
 
 export const audioParamsSchema = z.object({
