@@ -99,9 +99,10 @@ function checkThirdTrait(set: QuestionSet, context: z.RefinementCtx): void {
 
 export const questionsFileSchema = z.strictObject({
   sets: createSetListSchema(
-    questionSetSchema
-      .superRefine(checkCardImageKeys)
-      .superRefine(checkTagCounts)
-      .superRefine(checkThirdTrait),
+    questionSetSchema.superRefine((set, context) => {
+      checkCardImageKeys(set, context);
+      checkTagCounts(set, context);
+      checkThirdTrait(set, context);
+    }),
   ),
 });
