@@ -77,6 +77,16 @@ it('keeps one plan after a plan change', async () => {
   ]);
 });
 
+it('keeps the transaction id after a plan change', async () => {
+  const {billing} = createBilling();
+  await billing.buy('all_access.monthly', 'user-1');
+  const [{transactionId}] = await billing.listTransactions();
+
+  const result = await billing.buy('all_access.yearly', 'user-1');
+
+  expect(result).toMatchObject({transaction: {transactionId}});
+});
+
 it('emits an update when a pending purchase is approved', async () => {
   const {billing} = createBilling();
   const listener = jest.fn();

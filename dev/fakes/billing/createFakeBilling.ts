@@ -35,14 +35,14 @@ interface FakeBillingOptions {
   httpClient?: AxiosInstance;
 }
 
-function isPlan({productId}: FakePurchase): boolean {
+function isPlan({productId}: Pick<FakePurchase, 'productId'>): boolean {
   return PLAN_PRODUCT_IDS.some(planId => planId === productId);
 }
 
 /** A store account holds one purchase per product, and one plan. */
 function isReplacedBy(previous: FakePurchase, next: FakePurchase): boolean {
   const isPlanChange =
-    next.state === 'owned' && isPlan(previous) && isPlan(next);
+    next.state !== 'pending' && isPlan(previous) && isPlan(next);
   return previous.productId === next.productId || isPlanChange;
 }
 
@@ -136,7 +136,8 @@ export function createFakeBilling({
         throw new BillingError(code, `The fake outcome is "${outcome}".`);
       }
 
-      const ownedPurchase = (await findPurchases('owned')).find(
+      const ownedPurchases = await findPurchases('owned');
+      const ownedPurchase = ownedPurchases.find(
         owned => owned.productId === productId,
       );
       if (ownedPurchase) {
@@ -146,8 +147,12 @@ export function createFakeBilling({
         };
       }
 
+      // As on the App Store, a plan change keeps the subscription's id, so the server updates one row.
+      const replacedPlan = isPlan({productId})
+        ? ownedPurchases.find(isPlan)
+        : undefined;
       const transaction = await savePurchase({
-        fakeTransactionId: nanoid(),
+        fakeTransactionId: replacedPlan?.fakeTransactionId ?? nanoid(),
         productId,
         accountToken,
         purchasedAt: new Date().toISOString(),

@@ -1,0 +1,116 @@
+import {useQuery} from '@tanstack/react-query';
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {
+  getProductsOptions,
+  useCheckout,
+  usePurchases,
+  type Restoration,
+} from '../../../features/purchase';
+import type {PaywallOffer} from '../../../shared/routes';
+import {useServices} from '../../../shared/services';
+import {Button, Skeleton, StateMessage} from '../../../shared/ui';
+import {useProductOptions} from '../hooks/useProductOptions';
+import {getOfferText} from '../lib/offers';
+import {CatalogueFallback} from './CatalogueFallback';
+import {CheckoutPanel} from './CheckoutPanel';
+import {OfferHeading} from './OfferHeading';
+import {PaywallLayout} from './PaywallLayout';
+import {PaywallLinks} from './PaywallLinks';
+import {ProductList} from './ProductList';
+
+interface CatalogueViewProps {
+  offer: PaywallOffer;
+  restoration: Restoration;
+}
+
+export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
+  const {t} = useTranslation();
+  const productsQuery = useQuery(getProductsOptions(useServices().billing));
+  const purchases = usePurchases();
+  const checkout = useCheckout(restoration.requestTransfer);
+
+  // Cached prices can be outdated or from another storefront, so they are never shown.
+  const isLoading = !productsQuery.isFetchedAfterMount;
+  const products =
+    !isLoading && productsQuery.isSuccess ? productsQuery.data : [];
+  const options = useProductOptions(offer, products, purchases);
+  const links = (
+    <PaywallLinks
+      restoration={restoration}
+      isRestoreDisabled={checkout.isPending}
+    />
+  );
+
+  if (checkout.data?.status === 'unverified' && purchases.isSyncing) {
+    return (
+      <PaywallLayout
+        action={
+          <Button label={t('common.retry')} onPress={purchases.restartSync} />
+        }>
+        <StateMessage
+          illustration="mail"
+          title={t('paywall.unverified.title')}
+          message={t('paywall.unverified.message')}
+        />
+      </PaywallLayout>
+    );
+  }
+
+  if (!isLoading && options.groups.length === 0) {
+    return (
+      <PaywallLayout
+        links={links}
+        action={
+          <Button
+            label={t('common.retry')}
+            isLoading={productsQuery.isFetching}
+            onPress={() => void productsQuery.refetch()}
+          />
+        }>
+        <CatalogueFallback />
+      </PaywallLayout>
+    );
+  }
+
+  return (
+    <PaywallLayout
+      links={links}
+      action={
+        <CheckoutPanel
+          product={options.selectedOption}
+          checkout={checkout}
+          purchases={purchases}
+          isDisabled={restoration.isRestoring}
+        />
+      }>
+      {purchases.currentPlan ? (
+        <OfferHeading
+          offer={offer}
+          title={t('paywall.subscriber.title')}
+          message={t('paywall.subscriber.message')}
+        />
+      ) : (
+        <OfferHeading
+          offer={offer}
+          title={getOfferText(offer, 'title')}
+          message={getOfferText(offer, 'message')}
+        />
+      )}
+      {isLoading ? (
+        <Skeleton
+          rows={[
+            {height: 80},
+            {height: 80},
+            {height: 16, width: '40%'},
+            {height: 64},
+            {height: 64},
+          ]}
+        />
+      ) : (
+        <ProductList {...options} isDisabled={checkout.isPending} />
+      )}
+    </PaywallLayout>
+  );
+};
