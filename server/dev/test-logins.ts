@@ -6,6 +6,7 @@ import type {Dependencies} from '../src/dependencies.ts';
 import {submitAttempt} from '../src/modules/attempts/service.ts';
 import {findUserContext} from '../src/modules/users/user-context.ts';
 import {users} from '../src/modules/users/tables.ts';
+import {createDailyHistory} from './daily-history.ts';
 import {setEntitlement, type EntitlementSetting} from './entitlements.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
@@ -70,9 +71,11 @@ async function createHistory(
   {playedSets}: TestLogin,
 ): Promise<void> {
   const userContext = await findUserContext(dependencies, userId);
+  if (!userContext || playedSets.length === 0) {
+    return;
+  }
   for (const [playIndex, [pillId, setIndex]] of playedSets.entries()) {
-    const set =
-      userContext && findPill(userContext.catalog, pillId)?.sets[setIndex - 1];
+    const set = findPill(userContext.catalog, pillId)?.sets[setIndex - 1];
     if (set) {
       const time = new Date(
         Date.now() - (playedSets.length - playIndex) * DAY_MS,
@@ -87,6 +90,7 @@ async function createHistory(
       });
     }
   }
+  await createDailyHistory(dependencies, userContext);
 }
 
 /** Creates the test logins that do not exist yet. */

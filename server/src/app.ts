@@ -1,7 +1,7 @@
 import {OpenAPIHono} from '@hono/zod-openapi';
 import {Hono} from 'hono';
-import {bodyLimit} from 'hono/body-limit';
 import type {Dependencies} from './dependencies.ts';
+import {limitBodySize} from './http/body-limit.ts';
 import {
   createErrorHandler,
   rejectInvalidRequest,
@@ -10,8 +10,6 @@ import {ApiError} from './http/errors.ts';
 import type {PublicEnv, SessionEnv} from './http/router.ts';
 import {requireSession} from './modules/auth/middleware.ts';
 import {publicRouters, sessionRouters} from './modules/index.ts';
-
-const MAX_BODY_BYTES = 64 * 1024;
 
 export function createApiRouter(): OpenAPIHono<SessionEnv> {
   const apiRouter = new OpenAPIHono<SessionEnv>({
@@ -34,19 +32,7 @@ export function createApp(dependencies: Dependencies): Hono<PublicEnv> {
     context.header('Cache-Control', 'no-store');
     await next();
   });
-  app.on(
-    ['POST', 'PUT', 'PATCH'],
-    '*',
-    bodyLimit({
-      maxSize: MAX_BODY_BYTES,
-      onError: () => {
-        throw new ApiError(
-          'payload_too_large',
-          `The request body exceeds ${MAX_BODY_BYTES} bytes.`,
-        );
-      },
-    }),
-  );
+  app.on(['POST', 'PUT', 'PATCH'], '*', limitBodySize);
   app.route('/', createApiRouter());
   app.all('*', () => {
     throw new ApiError('not_found', 'No route matches the method and path.');

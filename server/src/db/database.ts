@@ -22,17 +22,27 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
       logger.warn({err: error}, 'Database connection lost'),
     );
   });
-  return drizzle({client: pool, casing: 'snake_case'});
+
+  const database = drizzle({client: pool, casing: 'snake_case'});
+  // Drizzle never releases a pooled connection whose BEGIN fails, so database
+  // restarts would exhaust the pool.
+  database.transaction = async (callback, config) => {
+    const client = await pool.connect();
+    try {
+      const connection = drizzle({client, casing: 'snake_case'});
+      return await connection.transaction(callback, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
-/**
- * Builds a query once per database instead of once per request. The query runs
- * on the pool, so it cannot take part in a transaction.
- */
+/** Builds a query once per database or transaction instead of once per call. */
 export function definePreparedQuery<Query>(
-  prepareQuery: (database: Database) => Query,
-): (database: Database) => Query {
-  const queries = new WeakMap<Database, Query>();
+  prepareQuery: (database: QueryExecutor) => Query,
+): (database: QueryExecutor) => Query {
+  const queries = new WeakMap<QueryExecutor, Query>();
   return database => {
     let query = queries.get(database);
     if (!query) {

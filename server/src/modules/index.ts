@@ -5,6 +5,9 @@ import {audioRouter} from './audio/handlers.ts';
 import {deleteUnusedAudioJob} from './audio/jobs.ts';
 import {signInRouter, signOutRouter} from './auth/handlers.ts';
 import {deleteExpiredCodesJob} from './auth/jobs.ts';
+import {bookRouter} from './book/handlers.ts';
+import {generateChapterJob} from './book/jobs.ts';
+import {capsulesRouter} from './capsules/handlers.ts';
 import {guidesRouter} from './guides/handlers.ts';
 import {generateGuideJob} from './guides/jobs.ts';
 import {healthRouter} from './health/handlers.ts';
@@ -15,6 +18,7 @@ import {
   storeNotificationsRouter,
 } from './purchases/handlers.ts';
 import {purchaseJobs} from './purchases/jobs.ts';
+import {rainbowRouter} from './rainbow/handlers.ts';
 import {reportsRouter} from './reports/handlers.ts';
 import {usersRouter} from './users/handlers.ts';
 import {deleteUsersJob} from './users/jobs.ts';
@@ -32,6 +36,9 @@ export const sessionRouters = [
   pillsRouter,
   attemptsRouter,
   guidesRouter,
+  capsulesRouter,
+  rainbowRouter,
+  bookRouter,
   reportsRouter,
   audioRouter,
   purchasesRouter,
@@ -40,6 +47,7 @@ export const sessionRouters = [
 export const jobDefinitions: JobDefinition[] = [
   generateCardJob,
   generateGuideJob,
+  generateChapterJob,
   deleteUsersJob,
   deleteExpiredCodesJob,
   deleteUnusedAudioJob,

@@ -7,7 +7,11 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
-import {definePreparedQuery, type Database} from '../../db/database.ts';
+import {
+  definePreparedQuery,
+  type Database,
+  type QueryExecutor,
+} from '../../db/database.ts';
 import {ApiError} from '../../http/errors.ts';
 import type {AttemptQuery} from './schemas.ts';
 import {attempts, type AttemptRow} from './tables.ts';
@@ -66,7 +70,7 @@ interface PageQuery {
 }
 
 function preparePageQuery(
-  database: Database,
+  database: QueryExecutor,
   name: string,
   condition?: SQL,
 ): PageQuery {

@@ -9,6 +9,8 @@ type NewestAttempt = Pick<
 type GeneratedAttempt = NewestAttempt & {title: string; traits: TopTraits};
 type UnfinishedAttempt = NewestAttempt & {title: null; traits: null};
 
+export type NewestAttemptRow = GeneratedAttempt | UnfinishedAttempt;
+
 export interface SetProgress {
   /** The newest generated attempt of each played set, newest first. */
   results: GeneratedAttempt[];
@@ -17,7 +19,7 @@ export interface SetProgress {
 }
 
 // One index probe per set, so the cost does not grow with the number of results.
-const SELECT_NEWEST_ATTEMPTS = `
+export const SELECT_NEWEST_ATTEMPTS = `
   select id, pill_id as "pillId", set_index as "setIndex",
     submitted_at as "submittedAt", generation_deadline as "generationDeadline",
     card->>'title' as title, card->'traits' as traits
@@ -44,13 +46,15 @@ export async function getSetProgress(
   database: Database,
   userId: string,
 ): Promise<SetProgress> {
-  const {rows} = await database.$client.query<
-    GeneratedAttempt | UnfinishedAttempt
-  >({
+  const {rows} = await database.$client.query<NewestAttemptRow>({
     name: 'select_newest_attempts',
     text: SELECT_NEWEST_ATTEMPTS,
     values: [userId],
   });
+  return buildSetProgress(rows);
+}
+
+export function buildSetProgress(rows: NewestAttemptRow[]): SetProgress {
   const isNewestOfSet = (attempt: NewestAttempt): boolean =>
     attempt ===
     rows.find(

@@ -4,7 +4,10 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {ContentKind} from '../../generation/output-schemas.ts';
 import {ApiError} from '../../http/errors.ts';
 import {attempts} from '../attempts/tables.ts';
+import {selectChapterContent} from '../book/queries.ts';
+import {capsules} from '../capsules/tables.ts';
 import {guides} from '../guides/tables.ts';
+import {rainbowDays} from '../rainbow/tables.ts';
 import type {ReportSubmission} from './schemas.ts';
 import {reports} from './tables.ts';
 
@@ -15,7 +18,7 @@ type ContentQuery = (
 ) => Promise<{content: object | null}[]>;
 
 /** Each query selects content only when it is the user's own. */
-const contentQueries: Partial<Record<ContentKind, ContentQuery>> = {
+const contentQueries: Record<ContentKind, ContentQuery> = {
   card: (database, userId, contentId) =>
     database
       .select({content: attempts.card})
@@ -27,6 +30,19 @@ const contentQueries: Partial<Record<ContentKind, ContentQuery>> = {
       .from(guides)
       .innerJoin(attempts, eq(attempts.id, guides.attemptId))
       .where(and(eq(attempts.id, contentId), eq(attempts.userId, userId))),
+  chapter: selectChapterContent,
+  capsule: (database, userId, contentId) =>
+    database
+      .select({content: capsules.content})
+      .from(capsules)
+      .where(and(eq(capsules.id, contentId), eq(capsules.userId, userId))),
+  rainbow: (database, userId, contentId) =>
+    database
+      .select({content: rainbowDays.content})
+      .from(rainbowDays)
+      .where(
+        and(eq(rainbowDays.id, contentId), eq(rainbowDays.userId, userId)),
+      ),
 };
 
 export async function submitReport(
@@ -36,8 +52,8 @@ export async function submitReport(
   submission: ReportSubmission,
 ): Promise<void> {
   const {contentKind, contentId} = submission;
-  const rows = await contentQueries[contentKind]?.(database, userId, contentId);
-  const content = rows?.[0]?.content;
+  const [row] = await contentQueries[contentKind](database, userId, contentId);
+  const content = row?.content;
   if (!content) {
     throw new ApiError(
       'not_found',

@@ -1,4 +1,5 @@
 import {eq} from 'drizzle-orm';
+import {changeTimezone} from '../../calendar/local-date.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LanguageService} from '../../generation/language-service.ts';
 import {ApiError} from '../../http/errors.ts';
@@ -42,6 +43,12 @@ export async function updateUser(
       shownProvider === undefined || shownProvider === provider;
     changes.consentConfirmedAt = clock.getCurrentTime();
     changes.consentProvider = wasProviderShown ? provider : null;
+  }
+  if (update.timezone !== undefined) {
+    Object.assign(
+      changes,
+      changeTimezone(user, update.timezone, clock.getCurrentTime()),
+    );
   }
   const [updatedUser] = await database
     .update(users)

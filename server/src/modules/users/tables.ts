@@ -1,6 +1,7 @@
 import {isNotNull, isNull} from 'drizzle-orm';
 import {
   boolean,
+  date,
   index,
   pgTable,
   text,
@@ -21,6 +22,9 @@ export const users = pgTable(
     consentProvider: text(),
     reminderTime: text(),
     timezone: text().notNull(),
+    /** This column and the next are described in calendar/local-date.ts. */
+    timezoneChangeDate: date(),
+    timezoneEffectiveAt: timestamp({withTimezone: true}),
     deleteRequestedAt: timestamp({withTimezone: true}),
   },
   table => [

@@ -3,7 +3,7 @@ import {latestSeedVersion} from '../../catalog/catalog-cache.ts';
 import type {Catalog} from '../../catalog/catalog.ts';
 import {
   definePreparedQuery,
-  type Database,
+  type QueryExecutor,
   type Transaction,
 } from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -32,7 +32,7 @@ interface UserContextQuery {
 }
 
 function prepareUserContextQuery(
-  database: Database,
+  database: QueryExecutor,
   name: string,
   userId: SQLWrapper,
 ): UserContextQuery {

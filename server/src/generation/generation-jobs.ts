@@ -1,0 +1,43 @@
+import {isNull, lte, sql, type Column, type SQL} from 'drizzle-orm';
+import type {Dependencies} from '../dependencies.ts';
+import {canUseLanguageService} from '../modules/users/consent.ts';
+import type {UserRow} from '../modules/users/tables.ts';
+import type {GenerationStatus} from './schemas.ts';
+
+/** Generation jobs mostly wait for the language service, and a player waits for them. */
+export const GENERATION_JOB_OPTIONS = {
+  concurrency: 200,
+  pollingIntervalMs: 200,
+  retryOptions: {retryLimit: 5, retryDelay: 1},
+};
+
+/** Returns the deadline of a job enqueued now, or null when the user gets a template. */
+export function getJobDeadline(
+  {clock, languageService}: Dependencies,
+  user: UserRow,
+): Date | null {
+  return canUseLanguageService(user, languageService)
+    ? new Date(clock.getCurrentTime().getTime() + languageService.timeoutMs)
+    : null;
+}
+
+/** The status is derived, so content whose job was lost still fails at its deadline. */
+export function getGenerationStatus(
+  content: object | null,
+  deadline: Date | null,
+  now: Date,
+): GenerationStatus {
+  if (content) {
+    return 'generated';
+  }
+  return deadline && deadline > now ? 'pending' : 'failed';
+}
+
+/** Matches the rows for which getGenerationStatus returns `failed`. */
+export function hasGenerationFailed(
+  content: Column,
+  deadline: Column,
+  now: Date,
+): SQL {
+  return sql`(${isNull(content)} and (${isNull(deadline)} or ${lte(deadline, now)}))`;
+}
