@@ -1,22 +1,18 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 
 import type {Theme} from './theme';
 import {fontFamilies} from './typography';
 
+/** Based on `DefaultTheme` in both themes, because importing `MD3DarkTheme` bundles all of Paper. */
 export function mapToMaterialTheme({isDark, colors}: Theme): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: configureFonts({
       config: {fontFamily: fontFamilies.medium, fontWeight: '400'},
     }),
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.highlight,
       background: colors.background,
       surface: colors.surface,
