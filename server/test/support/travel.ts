@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import moment from 'moment-timezone';
 
 const MINUTE_MS = 60_000;

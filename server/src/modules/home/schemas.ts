@@ -1,7 +1,9 @@
 import {z} from '@hono/zod-openapi';
 import {localDateSchema, timestampSchema} from '../../http/contract.ts';
+import {capsuleSummarySchema} from '../capsules/schemas.ts';
 import {accessSchema, entitlementSchema} from '../entitlements/schemas.ts';
 import {pillIdSchema, setIndexSchema, traitSchema} from '../pills/schemas.ts';
+import {rainbowSummarySchema} from '../rainbow/schemas.ts';
 import {userSchema} from '../users/schemas.ts';
 
 const setResultSchema = z
@@ -40,9 +42,12 @@ export const homeSchema = z
   .object({
     user: userSchema,
     date: localDateSchema,
+    dateEndsAt: timestampSchema,
     access: accessSchema,
     entitlements: z.array(entitlementSchema),
     pills: z.array(pillProgressSchema),
+    capsule: capsuleSummarySchema,
+    rainbow: rainbowSummarySchema,
   })
   .openapi('Home');
 

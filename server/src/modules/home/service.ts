@@ -1,11 +1,14 @@
-import moment from 'moment-timezone';
+import {getDateEnd} from '../../calendar/local-date.ts';
 import {PILL_IDS, type PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getGenerationStatus} from '../../generation/generation-jobs.ts';
-import {getSetProgress, type SetProgress} from '../attempts/set-progress.ts';
+import type {SetProgress} from '../attempts/set-progress.ts';
+import {summarizeCapsules} from '../capsules/summary.ts';
 import {serializeEntitlement} from '../entitlements/access.ts';
+import {getRainbowScope, summarizeRainbow} from '../rainbow/summary.ts';
 import {serializeUser} from '../users/service.ts';
 import type {UserContext} from '../users/user-context.ts';
+import {selectHomeRows} from './queries.ts';
 import type {Home, PillProgress} from './schemas.ts';
 
 function getPillProgress(
@@ -42,15 +45,24 @@ function getPillProgress(
 
 export async function getHome(
   {clock, database, languageService}: Dependencies,
-  {access, entitlements, user}: UserContext,
+  userContext: UserContext,
 ): Promise<Home> {
-  const progress = await getSetProgress(database, user.id);
+  const {access, entitlements, user} = userContext;
   const now = clock.getCurrentTime();
+  const scope = getRainbowScope(userContext, now);
+  const {progress, weekCapsules, rainbowDays} = await selectHomeRows(
+    database,
+    user.id,
+    scope,
+  );
   return {
     user: serializeUser(user, languageService),
-    date: moment.tz(now, user.timezone).format('YYYY-MM-DD'),
+    date: scope.date,
+    dateEndsAt: getDateEnd(user, scope.date).toISOString(),
     access,
     entitlements: entitlements.map(serializeEntitlement),
     pills: PILL_IDS.map(pillId => getPillProgress(pillId, progress, now)),
+    capsule: summarizeCapsules(weekCapsules, scope.date, scope.isPaid),
+    rainbow: summarizeRainbow(rainbowDays, scope),
   };
 }

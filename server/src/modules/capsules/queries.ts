@@ -1,0 +1,52 @@
+import {and, desc, eq, gte, lt, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/database.ts';
+import {capsules} from './tables.ts';
+
+export const PAGE_SIZE = 20;
+
+const {id, date, quotaIndex, content, done} = capsules;
+const rowColumns = {id, date, quotaIndex, content, done};
+const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
+
+export const selectWeekCapsules = definePreparedQuery(database =>
+  database
+    .select(rowColumns)
+    .from(capsules)
+    .where(and(belongsToUser, gte(date, sql.placeholder('weekStart'))))
+    .prepare('select_week_capsules'),
+);
+
+export const selectCapsulePage = definePreparedQuery(database =>
+  database
+    .select(rowColumns)
+    .from(capsules)
+    .where(and(belongsToUser, lt(date, sql.placeholder('cursor'))))
+    .orderBy(desc(date))
+    .limit(PAGE_SIZE + 1)
+    .prepare('select_capsule_page'),
+);
+
+export const insertCapsule = definePreparedQuery(database =>
+  database
+    .insert(capsules)
+    .values({
+      userId: sql.placeholder('userId'),
+      date: sql.placeholder('date'),
+      weekStart: sql.placeholder('weekStart'),
+      quotaIndex: sql.placeholder('quotaIndex'),
+      templateId: sql.placeholder('templateId'),
+      content: sql.placeholder('content'),
+    })
+    .onConflictDoNothing()
+    .returning(rowColumns)
+    .prepare('insert_capsule'),
+);
+
+export const updateCapsuleDone = definePreparedQuery(database =>
+  database
+    .update(capsules)
+    .set({done: sql`${sql.placeholder('done')}`})
+    .where(and(belongsToUser, eq(id, sql.placeholder('capsuleId'))))
+    .returning(rowColumns)
+    .prepare('update_capsule_done'),
+);

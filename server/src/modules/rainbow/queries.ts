@@ -1,0 +1,47 @@
+import {and, eq, gte, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/database.ts';
+import {rainbowDays} from './tables.ts';
+
+const {id, userId, date, openedSlots, freeSlot} = rainbowDays;
+const belongsToUser = eq(userId, sql.placeholder('userId'));
+const slot = sql`${sql.placeholder('slot')}::text`;
+
+export const selectRainbowDay = definePreparedQuery(database =>
+  database
+    .select()
+    .from(rainbowDays)
+    .where(and(belongsToUser, eq(id, sql.placeholder('contentId'))))
+    .prepare('select_rainbow_day'),
+);
+
+export const selectCurrentRainbowDays = definePreparedQuery(database =>
+  database
+    .select()
+    .from(rainbowDays)
+    .where(and(belongsToUser, gte(date, sql.placeholder('eveningDate'))))
+    .prepare('select_current_rainbow_days'),
+);
+
+/** Keeps the stored text. Returns no row when the date already has a different free slot. */
+export const upsertOpenedSlot = definePreparedQuery(database =>
+  database
+    .insert(rainbowDays)
+    .values({
+      userId: sql.placeholder('userId'),
+      date: sql.placeholder('date'),
+      openedSlots: sql`array[${slot}]`,
+      freeSlot: sql.placeholder('freeSlot'),
+      templateId: sql.placeholder('templateId'),
+      content: sql.placeholder('content'),
+    })
+    .onConflictDoUpdate({
+      target: [userId, date],
+      set: {
+        openedSlots: sql`array_append(array_remove(${openedSlots}, ${slot}), ${slot})`,
+        freeSlot: sql`coalesce(${freeSlot}, excluded.free_slot)`,
+      },
+      setWhere: sql`excluded.free_slot is null or ${freeSlot} is null or ${freeSlot} = excluded.free_slot`,
+    })
+    .returning()
+    .prepare('upsert_opened_rainbow_slot'),
+);
