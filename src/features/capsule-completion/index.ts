@@ -1,3 +1,3 @@
-import type {WriteSender} from '../offline-queue';
-
-export const sendCapsuleDone: WriteSender = async () => {};
+export {useIsCapsuleDone} from './hooks/useIsCapsuleDone';
+export {sendCapsuleDone} from './model/sendCapsuleDone';
+export {TaskCard} from './ui/TaskCard';

@@ -1,0 +1,3 @@
+export {getCurrentCapsuleSummary} from './lib/getCurrentCapsuleSummary';
+export {cacheCapsule, useCapsuleHistoryQuery} from './model/capsuleQueries';
+export {ToyCapsule, type ToyCapsuleState} from './ui/ToyCapsule';

@@ -1,0 +1,5 @@
+export {
+  useReminderPermissionQuery,
+  useRequestReminderPermission,
+} from './hooks/useReminderPermission';
+export {useReminderSchedule} from './hooks/useReminderSchedule';

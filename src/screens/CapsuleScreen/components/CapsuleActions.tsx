@@ -1,0 +1,48 @@
+import type {FC} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {useRootNavigation} from '../../../shared/routes';
+import {Button} from '../../../shared/ui';
+import type {CapsuleStatus} from '../hooks/useCapsuleOpening';
+import {CapsuleTask} from './CapsuleTask';
+
+interface CapsuleActionsProps {
+  status: CapsuleStatus;
+}
+
+export const CapsuleActions: FC<CapsuleActionsProps> = ({status}) => {
+  const {t} = useTranslation();
+  const navigation = useRootNavigation();
+
+  switch (status.phase) {
+    case 'opening':
+      return null;
+    case 'opened':
+      return <CapsuleTask capsule={status.capsule} />;
+    case 'closed':
+      return (
+        <Button
+          label={t('daily.capsule.closed.open')}
+          onPress={status.openCapsule}
+        />
+      );
+    case 'failed':
+      return <Button label={t('common.retry')} onPress={status.openCapsule} />;
+    case 'locked':
+      return (
+        <>
+          <Button
+            label={t('daily.capsule.locked.reread')}
+            appearance="outlined"
+            onPress={() => navigation.navigate('CapsuleHistory')}
+          />
+          <Button
+            label={t('daily.capsule.locked.unlock')}
+            onPress={() =>
+              navigation.navigate('Paywall', {offer: {kind: 'capsule'}})
+            }
+          />
+        </>
+      );
+  }
+};
