@@ -1,0 +1,53 @@
+import {createRouter} from '../../http/router.ts';
+import {saveReadingState} from './reading-state.ts';
+import {
+  createTemplateChapterRoute,
+  getBookRoute,
+  retryChapterRoute,
+  rewriteChapterRoute,
+  saveReadingStateRoute,
+} from './routes.ts';
+import {
+  createTemplateChapter,
+  getBook,
+  retryChapter,
+  rewriteChapter,
+} from './service.ts';
+
+export const bookRouter = createRouter();
+
+bookRouter.openapi(getBookRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  return context.json(await getBook(dependencies, userContext), 200);
+});
+
+bookRouter.openapi(rewriteChapterRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  const {id} = context.req.valid('param');
+  await rewriteChapter(dependencies, userContext, id);
+  return context.json(await getBook(dependencies, userContext), 200);
+});
+
+bookRouter.openapi(retryChapterRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  const {id} = context.req.valid('param');
+  await retryChapter(dependencies, userContext, id);
+  return context.json(await getBook(dependencies, userContext), 200);
+});
+
+bookRouter.openapi(createTemplateChapterRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  const {id} = context.req.valid('param');
+  await createTemplateChapter(dependencies, userContext, id);
+  return context.json(await getBook(dependencies, userContext), 200);
+});
+
+bookRouter.openapi(saveReadingStateRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  await saveReadingState(
+    dependencies,
+    userContext.user,
+    context.req.valid('json'),
+  );
+  return context.body(null, 204);
+});
