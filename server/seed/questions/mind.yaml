@@ -309,7 +309,7 @@ sets:
             label: Pot up cuttings for the whole street
             traits: [generous, bold]
             interpretation: A good question might only feel like yours once you have handed it round.
-            recollection: When your library cutting grew into a question, you potted up its offshoots and left them on every step in the street.
+            recollection: When your library cutting grew into a question, you potted up its offshoots and knocked on every door in the street with one.
           - id: mind-2-cutting-water
             label: Water the question every morning
             traits: [steady, generous]

@@ -1,12 +1,12 @@
 steady:
   titles:
     curious: The Patient Naturalist
-    bold: The Unshaken Oak
-    tender: The Mossy Stone
+    bold: The Cool Head
+    tender: The Unhurried Noticer
     playful: The Cheerful Evergreen
-    reflective: The Deep Taproot
-    independent: The Standing Stone
-    generous: The Sheltering Cedar
+    reflective: The Deep-Rooted Thinker
+    independent: The Woodland Stoic
+    generous: The Voice of Reason
   firstSentences:
     - Your mind takes one thing at a time, and the other things have learned to wait.
     - You learn the way an oak grows, a ring at a time and for good.
@@ -21,7 +21,7 @@ curious:
     bold: The Thought Experimenter
     tender: The Wide-Eyed Wonderer
     playful: The Rabbit-Hole Regular
-    reflective: The Midnight Owl
+    reflective: The Natural Philosopher
     independent: The Idea Forager
     generous: The Cross-Pollinator
   firstSentences:
@@ -37,8 +37,8 @@ bold:
     steady: The Clear-Headed Pathfinder
     curious: The Riddle Cracker
     tender: The Lionhearted Thinker
-    playful: The Leaping Hare
-    reflective: The Striking Heron
+    playful: The Walking Brainwave
+    reflective: The Flash of Insight
     independent: The Cutter of Knots
     generous: The Clearer of Paths
   firstSentences:
@@ -51,13 +51,13 @@ bold:
     - If there is no gap in the hedge, there soon will be.
 tender:
   titles:
-    steady: The Sheltered Glade
-    curious: The Unfurling Fern
+    steady: The Keeper of Moments
+    curious: The Unfurling Mind
     bold: The Follower of Hunches
     playful: The Dappled Daydreamer
-    reflective: The Listening Willow
-    independent: The Woodland Deer
-    generous: The Thoughtful Gardener
+    reflective: The Deep Listener
+    independent: The Private Dreamer
+    generous: The Kindly Mind Reader
   firstSentences:
     - You forget the date and the address, and remember exactly how it felt.
     - An idea takes root in you once you know whom it happened to.
@@ -69,12 +69,12 @@ tender:
 playful:
   titles:
     steady: The Daily Puzzler
-    curious: The Dragonfly Mind
-    bold: The Quick-Witted Fox
-    tender: The Firefly Catcher
+    curious: The Chaser of Tangents
+    bold: The Quicksilver Wit
+    tender: The Whimsy Gatherer
     reflective: The Wise Fool
     independent: The Sideways Thinker
-    generous: The Dandelion Wit
+    generous: The Sower of Notions
   firstSentences:
     - Your thoughts cross deep water the way a skimmed stone does, and they do get across.
     - You remember anything at all, provided it once made you laugh.
@@ -85,13 +85,13 @@ playful:
     - Your fears have trouble being taken seriously for long.
 reflective:
   titles:
-    steady: The Still Lake
-    curious: The Wandering Philosopher
-    bold: The Kingfisher Mind
+    steady: The Still Mind
+    curious: The Wandering Ponderer
+    bold: The Daring Contemplative
     tender: The Memory Gardener
     playful: The Amused Observer
     independent: The Forest Sage
-    generous: The Lender of Insight
+    generous: The Lender of Perspective
   firstSentences:
     - You live each day twice, and the second showing has subtitles.
     - You read one page and then look out of the window for the other half of it.
@@ -105,8 +105,8 @@ independent:
     steady: The Inner Compass
     curious: The Self-Taught Scholar
     bold: The Freethinker
-    tender: The Secret Garden
-    playful: The Unclipped Hedge
+    tender: The Secret Gardener
+    playful: The Untamed Imagination
     reflective: The Contented Hermit
     generous: The Second Opinion
   firstSentences:
@@ -122,10 +122,10 @@ generous:
     steady: The Trusty Sounding Board
     curious: The Roaming Librarian
     bold: The Rescuer of Ideas
-    tender: The Benefit of the Doubt
+    tender: The Open Mind
     playful: The Merry Explainer
     reflective: The Great Untangler
-    independent: The Leaver of Signposts
+    independent: The No-Nonsense Oracle
   firstSentences:
     - Half of what you remember is being kept for somebody else.
     - You have hardly finished learning a thing before you know who would love it.

@@ -2,10 +2,10 @@ sets:
   - index: 1
     traits:
       steady:
-        strength: Your attention seems to stay where you put it. You can peel the potatoes while thinking mainly about potatoes, and finish a page although your phone has just lit up. On a day when everything surfaces at once, you take the nearest thing first, and by evening a surprising amount has been dealt with.
-        blindSpot: Once you have settled to something, an interruption may get the same flat welcome whatever it is carrying. That keeps out a lot of nonsense. It also keeps out the remarkable sky, or the good idea that had the bad manners to turn up halfway through the ironing.
+        strength: Once settled, your attention seems to stay put. You can peel the potatoes while thinking mainly about potatoes, and finish a page although your phone has just lit up. On a day when everything surfaces at once, you take the nearest thing first, and by evening a surprising amount has been dealt with.
+        blindSpot: When you are in the middle of something, an interruption may get the same flat welcome whatever it is carrying. That keeps out a lot of nonsense. It also keeps out the remarkable sky, or the good idea that had the bad manners to turn up halfway through the ironing.
         tryThisMonth: On a walk that you could do in your sleep, you might cross over and use the opposite pavement. Leave at the usual time and arrive at the usual place. All that changes is the angle, and you could count how many chimneys, trees and shop signs have been standing there for years without being introduced.
-        question: Which part of your day runs so smoothly that you can never remember it afterwards?
+        question: Which part of your day runs so smoothly that you never remember it afterwards?
       curious:
         strength: You probably notice the thing that does not fit. One bricked-up window or a bird making the wrong noise is enough to occupy you all the way home. This makes you almost impossible to bore, since a delayed bus simply gives you longer with the puzzle of who decides where the stops go.
         blindSpot: Your idea of a break may be to feed your head something different. You sit down tired, wonder how eels find their way, and get up an hour later better informed and just as tired. Being interested feels so like being rested that the swap goes unnoticed.
@@ -37,8 +37,8 @@ sets:
         tryThisMonth: You could invite somebody to be alone alongside you. Two people reading at one table would do, or a walk on the understanding that nobody has to talk. See whether your head clears as well as it does in private. If so, you have found a rare sort of person, and a second way to rest.
         question: How do you tell when time alone has stopped refilling you and become mere habit?
       generous:
-        strength: A good deal of your memory seems to be let out to other people. You know who cannot eat walnuts, whose interview is on Thursday and where your neighbour left the spare key. It takes no effort that you can detect. Things simply stick once they matter to somebody, and so people near you forget less.
-        blindSpot: Your attention may have no closing time. Even in the bath you are half on duty, running through who might need what tomorrow. Your own loose ends, having nobody to speak up for them, sink to the bottom and can stay there for a year.
+        strength: A good deal of your memory seems to be on loan to other people. You know who cannot eat walnuts, whose interview is on Thursday and where your neighbour left the spare key. It takes no effort that you can detect. Things simply stick once they matter to somebody, and so people near you forget less.
+        blindSpot: Your head may have no closing time. Even in the bath you are half on duty, running through who might need what tomorrow. Your own loose ends, having nobody to speak up for them, sink to the bottom and can stay there for a year.
         tryThisMonth: You might write down everything that you are currently remembering, then put an initial beside each item to show whose it is. The proportions could be interesting. If your own initial turns up at all, pick one of those items and give it the first good half hour of a day, while your wits are fresh.
         question: Where does your mind go when everybody you know is, for the moment, fine?
   - index: 2
@@ -56,7 +56,7 @@ sets:
       bold:
         strength: You probably learn with the instructions still in the box. Forty words of a language are enough for you to start a conversation, and a half-formed view is enough to state. Being wrong in public gets you corrected quickly, so you often know by Friday what a more careful student is still preparing to ask.
         blindSpot: Your first drafts may come out in the same voice as your convictions. You were only trying the idea on, but the person who knew better heard certainty and decided against the bother. In this way you can win an argument that you would have profited from losing.
-        tryThisMonth: In one discussion this month, you might put a number on it. Say your piece with the usual vigour, then add that you are about sixty per cent sure. Watch who speaks next. It may be somebody who rarely contradicts you, and who has been sitting on the other forty for quite a while.
+        tryThisMonth: In one discussion this month, you might put a number on your confidence. Say your piece with the usual vigour, then add that you are about sixty per cent sure. Watch who speaks next. It may be somebody who rarely contradicts you, and who has been sitting on the other forty for quite a while.
         question: Who knows more than you about something and has never managed to tell you so?
       tender:
         strength: Facts seem to reach you by way of people. A century means little until you read one letter home from it, and then you never forget. You can usually feel why somebody believes what they do, even when you disagree, and so you understand many an argument better than those who are busy having it.
@@ -79,14 +79,14 @@ sets:
         tryThisMonth: As an experiment, you might let someone teach you one small thing entirely their way, whether a knot, a card game or an omelette. Follow along even where you can see a shortcut. Your own method will still be there afterwards, and you may discover what that apparently pointless third step was for.
         question: What have you avoided so far only because too many people told you that you would love it?
       generous:
-        strength: You seem to learn with somebody else in mind. Halfway through an article you know who needs it, and you are already working out how to put it for them. Since you remember what confused you at first, your explanations start in the right place, and people leave them feeling cleverer than they had supposed.
+        strength: Perhaps you learn with somebody else in mind. Halfway through an article you know who needs it, and you are already working out how to put it for them. Since you remember what confused you at first, your explanations start in the right place, and people leave them feeling cleverer than they had supposed.
         blindSpot: Your reading list may be mostly other people’s problems. You have become an authority on a friend’s boiler and a neighbour’s visa, while the subject you once fancied for itself stays on the shelf. Knowledge that helps nobody can strike you as faintly like stealing biscuits.
         tryThisMonth: You might learn something of no use to anyone you know, and keep it to yourself for a fortnight. The names of mosses would do nicely. Notice the itch to pass it on, and what the knowledge is like once that fades. It could be pleasant to have one shelf that is not for lending.
         question: What would you study if you could never explain it to another soul?
   - index: 3
     traits:
       steady:
-        strength: When you have decided, you appear to stop deciding. The other flat and the other sandwich cease to trouble you, and the effort goes into making the chosen one work. You probably have rules for the small things too, so that breakfast and bedtime settle themselves and your judgement is fresh when something large comes along.
+        strength: When you have decided, you appear to stop deciding. The other queue and the other sandwich cease to trouble you, and the effort goes into making the chosen one work. You probably have rules for the small things too, so that breakfast and bedtime settle themselves and your judgement is fresh when something large comes along.
         blindSpot: A choice can outlive its reasons without your noticing. Having said that you would, you may carry on with the class, the route or the dreary novel well after the point of it has gone. From the inside, being stuck can feel very like being reliable.
         tryThisMonth: You might pick one standing arrangement and pretend that it is being offered to you today for the first time. Would you say yes? Nothing has to follow from the answer. If it is yes, you get the pleasure of choosing the thing again, and if it is no, you have merely learned where a hedge has moved.
         question: What would count, for you, as a good enough reason to turn back?
@@ -101,7 +101,7 @@ sets:
         tryThisMonth: When a middling decision comes along, you might make it at your usual speed and then tell nobody until morning. Go about the evening as a person who has decided. If nothing stirs, you have lost a few hours, and if something clears its throat while you brush your teeth, you can still hear it out for free.
         question: When did waiting last show you something that going ahead would have hidden?
       tender:
-        strength: You often seem to know before you know why. One room makes your shoulders drop and another, better on paper, makes you want your coat. You treat such signals as evidence, which they are, being a thousand small observations added up. The choices you make this way tend to be ones you can comfortably live inside.
+        strength: Perhaps you often know before you know why. One room makes your shoulders drop and another, better on paper, makes you want your coat. You treat such signals as evidence, which they are, being a thousand small observations added up. The choices you make this way tend to be ones you can comfortably live inside.
         blindSpot: Nerves and warnings can feel much alike from within. You may back away from something good because it made your stomach turn over, when it was only new. And any option that involves a disappointed face, however briefly, can look far more expensive than it really is.
         tryThisMonth: You could think of one time when you were uneasy and right, and another when you were uneasy and it all went beautifully. Try recalling where each feeling sat and how it moved. If there is any difference between the two, even a slight one, you might enjoy listening for it at the next fork.
         question: What does a true yes feel like to you, before any reasons have arrived?
@@ -122,6 +122,6 @@ sets:
         question: Whose opinion could you hear in full without feeling that the choice had left your hands?
       generous:
         strength: You may be the person people ring when they cannot decide. You take on the whole tangle, remember what they said they wanted in January, and hand it back in an order that makes sense. Your own choices get the same wide view, so they rarely land on somebody you had forgotten to think about.
-        blindSpot: By the time you have counted everyone’s preferences, your own may have left the room. “Whatever suits you” comes out so quickly that you never hear what you would have said. People then build plans, in good faith, around a liking for early trains that you do not have.
+        blindSpot: Once everyone else’s preferences have been counted, your own may have left the room. “Whatever suits you” comes out so quickly that you never hear what you would have said. People then build plans, in good faith, around a liking for early trains that you do not have.
         tryThisMonth: You could describe one of your own dilemmas aloud as though it belonged to a friend, with a different name if that helps. Then give that friend your usual full service, including the part where you ask what they would actually enjoy. You may be struck by how reasonable their wishes sound, coming from somebody else.
         question: If every option suited everyone else equally well, which one would you pick?
