@@ -454,7 +454,7 @@ sets:
             interpretation: You probably like to turn one large decision into an arrangement that can be lived with.
             recollection: You ended three centuries of dithering by suggesting that the minotaur have one teapot today and the other tomorrow.
           - id: mind-3-minotaur-glance
-            label: Notice which teapot he keeps glancing at
+            label: Notice which teapot the minotaur glances at
             traits: [tender, generous]
             interpretation: You might believe that most people have already chosen, and only want it noticed kindly.
             recollection: While the minotaur listed his reasons, you watched his eyes and saw which teapot he had wanted all along.
