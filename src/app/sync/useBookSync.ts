@@ -1,1 +1,27 @@
-export function useBookSync(): void {}
+import {useQuery, useQueryClient} from '@tanstack/react-query';
+import {useEffect} from 'react';
+
+import {getBookQueryOptions, refreshBook} from '../../entities/book';
+import {useAccess} from '../../entities/entitlement';
+import {useHomeQuery} from '../../entities/home';
+import {useApi} from '../../shared/api';
+
+const CHAPTER_POLL_INTERVAL_MS = 3_000;
+
+/** Keeps every readable chapter on the phone. */
+export function useBookSync(): void {
+  const queryClient = useQueryClient();
+  const access = useAccess();
+  const pills = useHomeQuery().data?.pills;
+
+  useQuery({
+    ...getBookQueryOptions(useApi(), CHAPTER_POLL_INTERVAL_MS),
+    enabled: access.hasBook,
+    refetchOnMount: false,
+  });
+
+  // The query cache keeps the identity of `access` and `pills` until their contents change.
+  useEffect(() => {
+    void refreshBook(queryClient);
+  }, [access, pills, queryClient]);
+}

@@ -1,3 +1,3 @@
-import type {WriteSender} from '../offline-queue';
-
-export const sendReadingState: WriteSender = async () => {};
+export {useReadingState, useSaveReadingState} from './hooks/useReadingState';
+export {getLastSectionId, selectSectionState} from './lib/selectReadingState';
+export {sendReadingState} from './model/sendReadingState';

@@ -1,0 +1,15 @@
+import {cacheBook} from '../../../entities/book';
+import {zBook} from '../../../shared/api';
+import type {WriteSender} from '../../offline-queue';
+
+export const sendChapterRewrite: WriteSender = async (
+  {resourceId},
+  {api, queryClient},
+) => {
+  const book = await api.sendRequest({
+    method: 'POST',
+    path: `/book/chapters/${resourceId}/rewrite`,
+    schema: zBook,
+  });
+  await cacheBook(queryClient, book);
+};

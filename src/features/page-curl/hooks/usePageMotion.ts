@@ -1,0 +1,77 @@
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedReaction,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+  type DerivedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
+
+import {getDragGrip, getDragProgress} from '../lib/dragGeometry';
+import {
+  getFold,
+  type Fold,
+  type Grip,
+  type PageSize,
+} from '../lib/foldGeometry';
+import type {TurnState} from './usePageTurns';
+
+export interface PageMotionOptions {
+  pageId: number;
+  size: PageSize;
+  turnState: SharedValue<TurnState>;
+  isInitiallyTurned: boolean;
+}
+
+interface PageMotion {
+  /** 0 while the page lies flat, and 1 once it is turned. */
+  progress: DerivedValue<number>;
+  fold: DerivedValue<Fold>;
+}
+
+const MIN_DURATION_MS = 220;
+const FULL_TURN_DURATION_MS = 560;
+
+/** Each page animates itself, so several can be in the air and none is reset when a turn ends. */
+export function usePageMotion({
+  pageId,
+  size,
+  turnState,
+  isInitiallyTurned,
+}: PageMotionOptions): PageMotion {
+  const progress = useSharedValue(isInitiallyTurned ? 1 : 0);
+  // A tap turns the page by its bottom corner.
+  const grip = useSharedValue<Grip>({y: size.height * 0.8, tilt: 0.35});
+
+  useAnimatedReaction(
+    () => {
+      const {currentPageId, drag} = turnState.get();
+      const restingProgress = pageId < currentPageId ? 1 : 0;
+      return drag?.heldPageId === pageId ? drag : restingProgress;
+    },
+    (target, previousTarget) => {
+      if (typeof target !== 'number') {
+        progress.set(getDragProgress(size, target));
+        grip.set(getDragGrip(size, target));
+      } else if (target !== previousTarget) {
+        const distance = Math.abs(target - progress.get());
+        progress.set(
+          withTiming(target, {
+            duration: Math.max(
+              FULL_TURN_DURATION_MS * distance,
+              MIN_DURATION_MS,
+            ),
+            easing: Easing.out(Easing.quad),
+            reduceMotion: ReduceMotion.Never,
+          }),
+        );
+      }
+    },
+  );
+
+  const fold = useDerivedValue(() => getFold(size, grip.get(), progress.get()));
+
+  return {progress, fold};
+}

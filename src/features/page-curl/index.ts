@@ -1,0 +1,3 @@
+export type {PageSize} from './lib/foldGeometry';
+export {PageCurl} from './ui/PageCurl';
+export {PAGE_EDGE_WIDTH} from './ui/PageEdgeButton';

@@ -1,0 +1,55 @@
+import {useDeferredValue, type FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {GestureDetector} from 'react-native-gesture-handler';
+
+import {usePageTurns, type PageTurnOptions} from '../hooks/usePageTurns';
+import {PageEdgeButton} from './PageEdgeButton';
+import {TurningPage, type PageRenderer} from './TurningPage';
+
+interface PageCurlProps extends PageTurnOptions {
+  renderPage: PageRenderer;
+}
+
+/** On each side of the current page, so that a second swipe need not wait for React. */
+const PRELOADED_PAGE_COUNT = 2;
+
+/** A stack of pages that curl under the finger. Turns run on the UI thread. */
+export const PageCurl: FC<PageCurlProps> = ({renderPage, ...turnOptions}) => {
+  const {size, pageIds, currentPageId} = turnOptions;
+  const {turnState, panGesture, turnPage} = usePageTurns(turnOptions);
+  const preloadedCount = useDeferredValue(PRELOADED_PAGE_COUNT, 0);
+  const currentIndex = pageIds.indexOf(currentPageId);
+  const mountedPageIds = pageIds.filter(
+    (_, index) => Math.abs(index - currentIndex) <= preloadedCount,
+  );
+
+  return (
+    <GestureDetector gesture={panGesture}>
+      <View style={[styles.stack, size]}>
+        {mountedPageIds.reverse().map(pageId => (
+          <TurningPage
+            key={pageId}
+            pageId={pageId}
+            size={size}
+            turnState={turnState}
+            isInitiallyTurned={pageId < currentPageId}
+            isCurrent={pageId === currentPageId}
+            renderPage={renderPage}
+          />
+        ))}
+        <PageEdgeButton
+          direction={-1}
+          isDisabled={currentIndex === 0}
+          onTurn={turnPage}
+        />
+        <PageEdgeButton
+          direction={1}
+          isDisabled={currentIndex === pageIds.length - 1}
+          onTurn={turnPage}
+        />
+      </View>
+    </GestureDetector>
+  );
+};
+
+const styles = StyleSheet.create({stack: {overflow: 'hidden'}});

@@ -1,0 +1,134 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useMemo, useState, type FC} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo, StatusBar, View} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+
+import {useBookSections} from '../../../entities/book';
+import {ListenControl} from '../../../features/audio-playback';
+import type {Book} from '../../../shared/api';
+import {IconButton, ScreenHeader, spacing, useTheme} from '../../../shared/ui';
+import {useBookLocation} from '../hooks/useBookLocation';
+import {useNarration} from '../hooks/useNarration';
+import type {BookPage} from '../lib/bookPages';
+import {useReaderStyles} from '../styles';
+import {PaginatedBook} from './PaginatedBook';
+
+interface ReaderProps {
+  book: Book;
+  initialSectionId: string;
+  shouldListen: boolean;
+  fontSize: number;
+  onOpenAppearance: () => void;
+}
+
+export const Reader: FC<ReaderProps> = ({
+  book,
+  initialSectionId,
+  shouldListen,
+  fontSize,
+  onOpenAppearance,
+}) => {
+  const {t} = useTranslation();
+  const {isDark} = useTheme();
+  const styles = useReaderStyles();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const {width, height} = useSafeAreaFrame();
+  const sections = useBookSections(book);
+  const [location, goToPage] = useBookLocation(book, initialSectionId);
+  const {narratedSection, nextSection, startNarration, stopNarration} =
+    useNarration(sections, shouldListen ? initialSectionId : undefined);
+  const [playerHeight, setPlayerHeight] = useState(0);
+  const pageHeight = narratedSection ? height - playerHeight : height;
+  const pageSize = useMemo(
+    () => ({width, height: pageHeight}),
+    [width, pageHeight],
+  );
+
+  const handlePageChange = (page: BookPage): void => {
+    const {content, section} = page;
+    goToPage(page);
+    AccessibilityInfo.announceForAccessibility(
+      content.kind === 'text' ? content.spokenText : section.title,
+    );
+  };
+
+  const handleNarrationEnd = (): void => {
+    if (!nextSection) {
+      return stopNarration();
+    }
+    startNarration(nextSection.id);
+    if (location.sectionId === narratedSection?.id) {
+      goToPage({
+        section: nextSection,
+        position: 0,
+        pageNumber: 0,
+        pageCount: 0,
+      });
+    }
+  };
+
+  return (
+    <View style={styles.reader}>
+      {isFocused && (
+        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      )}
+      <View style={[styles.header, {top: insets.top}]}>
+        <ScreenHeader
+          trailing={
+            <>
+              <IconButton
+                icon="format-letter-case"
+                label={t('book.reader.appearance')}
+                onPress={onOpenAppearance}
+              />
+              {narratedSection ? (
+                <IconButton
+                  icon="headphones-off"
+                  label={t('book.reader.stopListening')}
+                  onPress={stopNarration}
+                />
+              ) : (
+                <IconButton
+                  icon="headphones"
+                  label={t('audio.listen')}
+                  onPress={() => startNarration(location.sectionId)}
+                />
+              )}
+            </>
+          }
+        />
+      </View>
+      <PaginatedBook
+        chapters={book.chapters}
+        sections={sections}
+        location={location}
+        size={pageSize}
+        bottomInset={pageHeight < height ? 0 : insets.bottom}
+        fontSize={fontSize}
+        onPageChange={handlePageChange}
+      />
+      {narratedSection && (
+        <View
+          onLayout={({nativeEvent}) =>
+            setPlayerHeight(nativeEvent.layout.height)
+          }
+          style={[
+            styles.player,
+            {paddingBottom: Math.max(insets.bottom, spacing.sm)},
+          ]}>
+          <ListenControl
+            shouldAutoPlay
+            audioUrl={narratedSection.audioUrl}
+            title={narratedSection.title}
+            onEnd={handleNarrationEnd}
+          />
+        </View>
+      )}
+    </View>
+  );
+};
