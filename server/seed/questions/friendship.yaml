@@ -23,10 +23,10 @@ sets:
             interpretation: A room full of strangers may look to you like a shelf of unread books.
             recollection: On hearing that the night train held a friend for you, you walked it from end to end and looked in at every door.
           - id: friendship-1-boarding-ask
-            label: Ask the guard if the guard is taken
+            label: Ask if anyone has claimed the guard yet
             traits: [playful, tender]
             interpretation: You might open with a joke, and aim it at whoever is usually left out.
-            recollection: Told that every passenger leaves the night train with a friend, you asked whether anyone had claimed the guard yet.
+            recollection: Told that every passenger leaves the night train with a friend, you put in an early bid for the guard.
           - id: friendship-1-boarding-watch
             label: Watch the corridor and keep a seat free
             traits: [reflective, generous]
@@ -35,7 +35,7 @@ sets:
           - id: friendship-1-boarding-open
             label: Open your book and let the friend find you
             traits: [independent, steady]
-            interpretation: Perhaps you trust that the right people turn up while you are doing something else.
+            interpretation: Organised mingling may be the one sure way to stop you making a friend.
             recollection: Promised a friend by the end of the line, you opened your book and left the arrangements to the railway.
       - id: friendship-1-bear
         scenario: Your compartment holds a stranger in a red hat and, in your seat, the stranger’s polar bear. It has a valid ticket.
@@ -108,7 +108,7 @@ sets:
             interpretation: You seem to make room for people and let them take their time about filling it.
             recollection: You put your shoulder to the fallen star and kept a stranger-sized space beside you for as long as it took.
           - id: friendship-1-star-climb
-            label: Climb the star and shout for the red hat
+            label: Climb the star and call the stranger over
             traits: [bold, independent]
             interpretation: Perhaps you would sooner embarrass someone a little than leave them outside.
             recollection: At three in the morning you stood on top of a fallen star and bellowed for the shyest passenger to join in.
@@ -198,7 +198,7 @@ sets:
           - id: friendship-2-landing-stay
             label: Stay in the boat a moment to watch them
             traits: [reflective, tender]
-            interpretation: You seem to know a good memory while it is still going on.
+            interpretation: The sight of your friends enjoying themselves may be your favourite view.
             recollection: As your friends ran up the island’s beach, you stayed a moment in the boat to see them all so happy.
       - id: friendship-2-bedrooms
         scenario: The house is a giant seashell with five bedrooms, each smaller than the one below. Everyone says they really don’t mind.
@@ -273,7 +273,7 @@ sets:
           - id: friendship-2-quarrel-go
             label: Go for a swim and let them mend it
             traits: [independent, reflective]
-            interpretation: You seem to know which quarrels are yours, and to leave the rest with their owners.
+            interpretation: You seem to credit your friends with being able to make up without a referee.
             recollection: The island cracked over somebody else’s card game, and you went for a long swim while the players repaired the damage.
       - id: friendship-2-parrot
         scenario: Peace returns. Then the island’s parrot repeats what your friends say when you are not there. It is fond, accurate, and stings a bit.

@@ -3,7 +3,7 @@ steady:
     curious: The Trusty Compass
     bold: The Staunch Ally
     tender: The Shoulder to Lean On
-    playful: The Running Joke
+    playful: The Maker of Traditions
     reflective: The Founding Member
     independent: The Fixed Star
     generous: The Saved Seat
@@ -25,11 +25,11 @@ curious:
     independent: The Fellow Traveller
     generous: The Great Introducer
   firstSentences:
-    - Give you a stranger and three stops, and you will have the whole life story.
+    - Given a stranger and three stops, you can get the whole life story.
     - You can find out something new about a friend in front of their oldest friends.
     - You meet old friends as if the best chapter might be the one you missed.
   secondSentences:
-    - Sooner or later, you ask the thing everyone else was wondering.
+    - The less you have in common, the closer you pull your chair.
     - You also want to know what the one in the corner thinks.
     - After all this time, you have still not run out of questions.
 bold:
@@ -43,7 +43,7 @@ bold:
     generous: The Rallying Cry
   firstSentences:
     - You decide that someone is your friend, and inform them shortly afterwards.
-    - While the group is still saying “I don’t mind”, you have your shoes on.
+    - Five people say “I don’t mind”, and then, thank goodness, there is you.
     - No silence is so long that you will not ring in the middle of it.
   secondSentences:
     - When a hello is needed, yours tends to get there first.
@@ -54,7 +54,7 @@ tender:
     steady: The Trusted Confidant
     curious: The One Who Notices
     bold: The Bear Hug
-    playful: The Laugh and the Hanky
+    playful: The Spirit Lifter
     reflective: The Fireside Friend
     independent: The Keeper of Secrets
     generous: The Night Listener
@@ -68,7 +68,7 @@ tender:
     - Your goodbyes take a while, because you mean them.
 playful:
   titles:
-    steady: The Keeper of the In-Jokes
+    steady: The In-Joke Inventor
     curious: The Co-Conspirator
     bold: The Life and Soul
     tender: The Cheerer-Up in Chief
@@ -85,12 +85,12 @@ playful:
     - You also remember every nickname, unfortunately.
 reflective:
   titles:
-    steady: The Keeper of the Stories
+    steady: The Wise Old Friend
     curious: The People Watcher
     bold: The Well-Timed Truth
     tender: The Comfortable Silence
     playful: The Fond Chronicler
-    independent: The Old Soul
+    independent: The Deep Well
     generous: The Sounding Board
   firstSentences:
     - You make friends slowly, from the window seat, and are seldom wrong about them.
@@ -98,8 +98,8 @@ reflective:
     - You remember who your friends used to be, and can tell them how far they have come.
   secondSentences:
     - A good conversation stays with you long after your stop.
-    - Part of you is always stepping back to take the picture.
-    - You think of people far more often than they hear about it.
+    - You can tell the good old days while they are happening.
+    - You know which bits of you were borrowed from which friend.
 independent:
   titles:
     steady: The Returning Comet
@@ -110,12 +110,12 @@ independent:
     reflective: The Rare Good Company
     generous: The Friend Without a Tally
   firstSentences:
-    - You are happy alone, which makes your company a real compliment.
+    - You never go looking for friends, and have somehow acquired some excellent ones.
     - You love the gang, and you love it most after a long walk by yourself.
     - You can go a year without a word and pick up in the middle of the sentence.
   secondSentences:
     - You never crowd anyone, and people breathe easier for it.
-    - Now and then you slip off, and come back better company.
+    - You draw the line at matching T-shirts.
     - Nobody has to apologise to you for having been busy.
 generous:
   titles:
@@ -128,7 +128,7 @@ generous:
     independent: The Doorstep Surprise
   firstSentences:
     - You have shared your sandwiches before you have asked anyone’s name.
-    - You pack for five, even when you were only asked to bring yourself.
+    - You pack for five, even when you are only asked to bring yourself.
     - All over the map, old friends are still using something you gave them.
   secondSentences:
     - Few people leave you without a snack or a useful number.

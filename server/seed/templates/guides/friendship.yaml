@@ -3,21 +3,21 @@ sets:
     traits:
       steady:
         strength: You seem to make friends by being in the same place twice. The nod at the bus stop becomes a remark, the remark becomes a coffee, and two winters later you are feeding their cat. People who freeze under a charm offensive do well with you, because there is always next week to try again.
-        blindSpot: Your method needs about forty meetings, and some people only come past once. You may have sat beside a perfect friend at a wedding, enjoyed every minute and let them go, because asking for a number after three hours felt like skipping the queue.
+        blindSpot: Since your friends come out of your routines, your routines do the choosing. You may know everyone who catches the 8.10 and nobody who catches the 8.25. And when a class ends or a café closes, people you were really fond of can vanish with it, surnames unknown.
         tryThisMonth: There is probably someone you have been nodding to for a year, at the pool or on the stairs. One day this month you might find out their name, admitting cheerfully that it is far too late to ask. All those nods count as groundwork, and the other person may have been laying it too.
         question: Which familiar face would you miss if it stopped appearing, and do they know you?
       curious:
-        strength: Small talk rarely stays small with you. Someone mentions that they mend lifts, and twenty minutes later you know what people drop down the shafts. Strangers who had thought themselves dull may leave your company with a revised opinion, and that is a very good reason to want to see a person again.
+        strength: You do not seem to require anything in common. Someone forty years older, who mends lifts and has never heard of your favourite band, strikes you as an excellent prospect. While others search a room for people like themselves, you have the whole train to pick from, and your friendships may be wonderfully hard to explain.
         blindSpot: The first conversation is your favourite, and the fourth has to compete with somebody else’s first. A person who was the most fascinating thing in your world on Tuesday may assume that a friendship has begun, while you have already moved along to the next carriage.
         tryThisMonth: Think of a person whose life story you got in one sitting, and consider going back for an entirely uneventful hour. A walk to the shops would do. With the big revelations used up, you could discover what they are like when they have nothing to report, which is how friends spend most of their time.
         question: Who fascinated you once and never got a second conversation out of you?
       bold:
-        strength: Most adults have no idea how to say “shall we be friends?”, and you more or less just say it. You cross the room, suggest the lunch and name the day. A surprising number of the people in your phone may have liked you from afar and would have done nothing about it, ever.
+        strength: Most adults have no idea how to say “shall we be friends?”, and you more or less just say it. A good chat in a queue ends with you holding out your phone. A surprising number of the people in it may have liked you from afar and would have done nothing about it, ever.
         blindSpot: Since you always get there first, you seldom learn who would have come to find you. It can leave a small doubt under even your good friendships. And a slower person, swept into three plans in a fortnight, may never have had the chance to choose you back.
         tryThisMonth: After your next good first meeting, you might hand over the timetable. Say that you would love to do it again and that the choosing is theirs, then let it take as long as it takes. You could end up at a bird hide or a launderette café, somewhere you would never have thought to drag them.
         question: What is it like for you on the rare occasions when somebody else asks first?
       tender:
-        strength: At any gathering you probably find the person who is studying the bookshelves too hard. You go and stand near them and say something easy to answer. Many of your friendships may date from somebody’s first day, first week or worst evening, and they tend to remember exactly what you said.
+        strength: You may never have forgotten what it is like to stand holding a tray with nowhere to sit. So you explain the in-joke, get the name right and say something easy to answer. Many of your friendships probably date from somebody’s first day, and they can still tell you exactly what you said.
         blindSpot: People confide in you so early that a friendship can set in that shape, with one of you telling and one of you nodding. Months later you might know all about their worst year and still never have been asked along to anything fun.
         tryThisMonth: If a newer friend knows you mainly as a listener, you could suggest something that makes a heart-to-heart impossible. Table tennis works, and so does a very loud film. It might be a relief to both of you to find out that you also get on when nothing at all is the matter.
         question: Who would you like to know better, even though they seem perfectly all right?
@@ -27,7 +27,7 @@ sets:
         tryThisMonth: Pick an acquaintance you have filed under serious, and give them ten minutes in which you are the audience. You could ask what the silliest part of their week was and then leave the gap unfilled. Dry people often run on a delay, and the remark may come just as you are putting on your coat.
         question: What would a new friend learn about you on a day when you felt unfunny?
       reflective:
-        strength: While others are making an impression, you are usually receiving one. You see who thanks the driver and who listens to the end of an answer, and you choose accordingly. When you finally do speak to someone, it tends to be about something they really care about, and the friendship starts several stations in.
+        strength: However well a first meeting goes, part of you probably reserves judgement. You enjoy the charm, then wait to see what the person is like when the train is late. It means that you have few false starts, and often end up with the excellent, unshowy one whom everybody else overlooked.
         blindSpot: From outside, your growing fondness looks exactly like someone gazing out of a window. You may have spent six weeks coming to the view that a person is wonderful, while they have spent the same six weeks concluding that you cannot stand them.
         tryThisMonth: The reply you think of on the way home is often your best, and it is allowed to arrive late. Once this month you might send it to a person you hardly know, beginning “I kept thinking about what you said.” Very few people have ever had that message and been sorry.
         question: Who have you privately decided you like, without giving them any way to tell?
@@ -37,14 +37,14 @@ sets:
         tryThisMonth: Next time you are going somewhere by yourself, you could mention it to one promising acquaintance, in the manner of a railway timetable. “I’ll be at the market about ten” commits you to nothing you were not already doing. If they come, you have company for an hour, and otherwise you still have the market.
         question: How could a new person tell your “not today” from your “no thank you”?
       generous:
-        strength: Newcomers are lucky to land near you. Within a day they have your spare charger, the name of the good bakery and an introduction to someone who also plays the oboe. You seem to remember what it is to arrive knowing nothing, and you make a strange place usable for people very fast.
+        strength: Newcomers are lucky to land near you. Within a day they have your spare charger, the name of the good bakery and an introduction to someone who also plays the oboe. You seem to treat everything that took you years to find out as a welcome pack, to be handed over at once.
         blindSpot: A great deal of kindness, very early, can leave a new friend feeling behind before they have started. They cannot think what to offer someone so well supplied. Some may back away out of sheer embarrassment, leaving you to wonder what more you could have done.
         tryThisMonth: You might begin one friendship the other way round, by borrowing something. A ladder, a recipe or an opinion on two shirts would all serve. Being asked for a small favour tells a person that they have something you want, and you could watch how quickly they relax once they have been of use.
-        question: If you turned up empty-handed, what do you suppose people would like about you?
+        question: Which of your friendships began with somebody doing you a good turn?
   - index: 2
     traits:
       steady:
-        strength: Every group has a chat full of “we really must”, and yours may be the message with three possible dates in it. You know who has the tickets and when the last bus goes. The others get to feel that good times just happen to them, which is the mark of your work done well.
+        strength: Every group has a chat full of “soon, definitely”, and yours may be the message with three possible dates in it. You know who has the tickets and when the last bus goes. The others get to feel that good times just happen to them, which is the mark of your work done well.
         blindSpot: When five people drop your plan for a whim, it can feel as though they have dropped you. You probably say “no, that’s fine” and then mention the original booking twice over lunch. They rarely guess that the arrangements were your way of being fond of them.
         tryThisMonth: For one outing, you might go as a passenger. Let somebody else pick the place, and resist looking up whether it is open. It could well go slightly wrong, and you would get to see what your friends are like when they have to find the way, and what you are like with your hands free.
         question: What do you imagine would happen to the group if you stopped booking things?
@@ -64,7 +64,7 @@ sets:
         tryThisMonth: At one gathering, you might give yourself half an hour off watch. Choose the person you most enjoy, sit where you cannot see the rest, and let any small sulks look after themselves. Afterwards you could check how many needed you, and how many had simply blown out to sea on their own.
         question: Who in your circle notices when you are the one who has gone silent?
       playful:
-        strength: Your friends probably speak a dialect that you invented. The nicknames, the awards ceremony for worst sandwich and the word that cannot be said in a lift all trace back to you. It looks like nonsense, yet it is how a handful of people who happen to know each other come to feel like a country.
+        strength: The barbecue is under water, the last bus has gone, and five people are about to start blaming each other. This may be your finest hour. You open the awards ceremony for worst sandwich, and a day that could have damaged the group becomes the one that it talks about for years.
         blindSpot: A joke about someone can outlive their enjoyment of it by years. The friend who got lost once, in one car park, may be very tired of being The Navigator. Since they laugh along every time, you are likely to be the last person to find out.
         tryThisMonth: You could review the repertoire. Choose the oldest joke that has a friend as its subject and ask them, away from the audience, whether it still earns its keep. If they would like it retired, a small funeral might be in order, and you may find them a more flattering legend to be going on with.
         question: Who takes over the entertainment when you arrive tired, and do you let them?
@@ -80,7 +80,7 @@ sets:
         question: When you slip away from the others, what do you think they assume?
       generous:
         strength: Somebody brought plasters, a second towel and the crisps that only one person likes, and it was probably you. You seem to think in portions of five. Around you the counting of turns and shares tends to die down, and friends who are careful elsewhere find themselves passing things along the table too.
-        blindSpot: You can spend a whole gathering on your feet and appear in none of the photographs. The others have learned that you like doing it, which is true until about Thursday. When you finally bang a pan down, they are honestly astonished, having been told all week to sit.
+        blindSpot: Whatever you do twice becomes yours, and a group learns fast. Capable adults may have lost the power to find a tea towel when you are about. By the Thursday of any holiday you are banging pans, and they are honestly astonished, having been told all week to sit.
         tryThisMonth: The next time a friend asks whether there is anything they can do, you might have an answer ready. Hand over the salad, the whole salad, and go and sit in the good chair while they make it wrongly. Some of them may have been waiting a long while to be let into the kitchen.
         question: How much of the last get-together did you spend sitting down with everyone?
   - index: 3
@@ -97,13 +97,13 @@ sets:
         question: Whose last five years could you not describe, although you call them a close friend?
       bold:
         strength: Four years of silence can stop most people from sending so much as a birthday message. You just ring. “It’s been ages, whose fault is that, are you free Sunday?” gets through in one breath what others rehearse for a decade, and several of your friendships may be on their second life because of it.
-        blindSpot: Knowing someone at nineteen can feel like a permanent licence to tell them the truth. You may arrive after a long absence and review their choices before your coat is off. The ice that bore that weight when you met daily has perhaps grown thinner since.
+        blindSpot: Having known someone for ever can feel like a permanent licence to tell them the truth. You may arrive after a long absence and review their choices before your coat is off. The ice that bore that weight when you met daily has perhaps grown thinner since.
         tryThisMonth: If there is a friendship that ended in an actual bang, you might spend some of your courage on the smallest possible message. One line naming your own share would do, with no summit proposed. It may get no answer, and you could find that having sent it changes how the whole story sits with you.
         question: Which old friend gets your opinions these days before you have heard their news?
       tender:
         strength: You tend to remember the dates that are not on anyone’s calendar, like the week a friend lost their father or the month they always find hard. Years after everyone else has stopped asking, a line arrives from you. With you, people never have to explain the background, because you are still holding it.
         blindSpot: Ordinary drift can reach you as a verdict. A friend gets busy, two messages go unanswered, and you start searching the last conversation for what you did. Then you withdraw so as not to be a nuisance, and they look up months later wondering where you went.
-        tryThisMonth: Choose one silence that you have been taking personally, and try on the dullest explanation available, such as a phone read on a bus and then put away. If it fits, you might write as though it were true. A photograph of something they would like, with no question attached, is easy to answer late.
+        tryThisMonth: You could write to one friend who has drifted, skipping the paragraph where you apologise for bothering them. Mention something of theirs that you still do, such as their way of making toast. It asks for nothing and is easy to answer late, and they may have been thinking that you were the one who left.
         question: Whose silence have you been translating, and what else might it be saying?
       playful:
         strength: Reunions can begin like job interviews, until you use the old nickname. You seem able to find the ridiculous young person inside any respectable adult and get them out in under a minute. For friends who now spend all day being responsible, you may be the last place where that person is still expected.
@@ -111,14 +111,14 @@ sets:
         tryThisMonth: When you next see someone from way back, enjoy the greatest hits and then, on the walk to the bus, you might ask one plain question in your ordinary voice. Coming from you it will have the force of novelty. The laughing beforehand may turn out to have been exactly what made an honest answer possible.
         question: What has happened to you lately that your oldest friend has only heard as an anecdote?
       reflective:
-        strength: You may be the archive of several people’s lives. You remember what a friend wanted at twenty, and what they swore they could never do, and can produce it on the day they have just done it. Few presents compare with being shown the shape of your own story by someone who was watching.
-        blindSpot: You visit your friends so often in thought that it can feel like being in touch. Meanwhile their message sits unanswered, because it deserves a proper reply, and a proper reply needs a clear evening. The people who matter most to you may hear from you least.
-        tryThisMonth: Somewhere in your phone is a message that has been waiting for the answer it deserves. You could send it a worse one. Two lines from a queue, with a spelling mistake left in, would thaw the thing nicely, and the long letter can still follow if it turns out to be wanted.
-        question: Which friend have you thought about most this year without their hearing a word?
+        strength: You may be the archive of several people’s lives. You remember what a friend once wanted, and what they swore they could never do, and can produce it on the day they have just done it. Few presents compare with being shown the shape of your own story by someone who was watching.
+        blindSpot: The friend you remember is so finely drawn that the living one can be a let-down. They have forgotten the night you consider the turning point, and want to talk about their gutters. You may come home from a reunion missing someone you have just spent four hours with.
+        tryThisMonth: You could lend something from the archive. Send an old friend one small memory of them, two lines at most, and ask what they remember of the same day. Their copy will probably differ, and may include a view of you that you have never seen. The gutters might be easier to enjoy after that.
+        question: What do you like about your oldest friend that was not there in the old days?
       independent:
         strength: Your friendships seem to keep without refrigeration. Eighteen months go by, you are passing through their town, and the talk resumes with no apologies on either side. Friends in the thick of babies, night shifts or bad years may treasure you as the one person they have never felt they were letting down.
-        blindSpot: Because your own affection keeps indefinitely, you assume that everyone’s does. Some people’s needs topping up. You may stroll back after two years, as fond as ever, to find that a friend went through something large in the meantime and noticed who was not there.
-        tryThisMonth: You might sort three far-off friends into those who are like you and those who only put up with it. If one of them belongs in the second group, a sign of life could go a long way. It can be a picture of wherever you are standing, and it need not lead to a phone call.
+        blindSpot: Reunions, big birthdays and send-offs may strike you as optional, since you would sooner see the person properly another time. But people remember who was in the room. A friend can understand perfectly why you skipped it and still look at the photograph and count.
+        tryThisMonth: If an invitation comes that you would normally let drift past, you might go for the first forty minutes. Arrive under your own steam, find the person it is for, and be in one photograph. Your reputation works in your favour here, since a short appearance from you may count as a whole evening from anyone else.
         question: If an old friend needed you this week, how would you come to hear of it?
       generous:
         strength: Distance does not seem to get anyone off your list. You are the one who takes the two trains, who posts the book because page forty was so like them, who can be glad about a friend’s good luck without a twinge. Several long friendships may have survived on your willingness to go more than halfway.
