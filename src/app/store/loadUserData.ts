@@ -3,6 +3,7 @@ import type {QueryClient} from '@tanstack/react-query';
 
 import {cacheUser} from '../../entities/user';
 import {sendCapsuleDone} from '../../features/capsule-completion';
+import {sendChapterRewrite} from '../../features/chapter-generation';
 import {sendReport} from '../../features/content-report';
 import {
   createQueueWorker,
@@ -30,6 +31,7 @@ const WRITE_SENDERS: Record<WriteKind, WriteSender> = {
   attempt: sendAttempt,
   capsuleDone: sendCapsuleDone,
   readingState: sendReadingState,
+  chapterRewrite: sendChapterRewrite,
   report: sendReport,
 };
 

@@ -29,7 +29,9 @@ export interface PaywallParams {
   offer: PaywallOffer;
   /** Replaces the Paywall once `offer` is unlocked. Without it, the Paywall goes back. */
   destination?:
-    {name: 'Guide'; params: AttemptParams} | {name: 'Quiz'; params: QuizParams};
+    | {name: 'Guide'; params: AttemptParams}
+    | {name: 'Quiz'; params: QuizParams}
+    | {name: 'Reader'; params: RouteParams['Reader']};
 }
 
 export type RouteParams = {

@@ -14,7 +14,10 @@ export const Switch: FC<SwitchProps> = ({label, isOn, onChange}) => {
 
   return (
     <PaperSwitch
-      aria-label={label}
+      accessible
+      // The native switch does not map `aria-label`.
+      accessibilityLabel={label}
+      accessibilityState={{checked: isOn}}
       hitSlop={spacing.sm}
       color={palette.white}
       trackColor={{true: areaTones.purpose.main, false: colors.track}}

@@ -54,7 +54,7 @@ export const PlaybackControls: FC<PlaybackControlsProps> = ({
         </Text>
       </View>
       <Slider
-        aria-label={t('audio.seek')}
+        accessibilityLabel={t('audio.seek')}
         aria-valuenow={Math.round(positionSeconds)}
         aria-valuemin={0}
         aria-valuemax={Math.ceil(track.durationSeconds)}

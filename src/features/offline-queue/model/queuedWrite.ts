@@ -8,6 +8,7 @@ export const zQueuedWrite = z.object({
     'attempt',
     'capsuleDone',
     'readingState',
+    'chapterRewrite',
     'report',
   ]),
   /** A new write replaces the queued one with the same `kind` and `resourceId`. */

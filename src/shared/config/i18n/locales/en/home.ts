@@ -17,6 +17,8 @@ export const home = {
       'One set of answers wasn’t accepted, so it has no result. Please play that set again.',
     capsuleDone: 'We couldn’t save a capsule’s Done mark.',
     readingState: 'We couldn’t save your place in the book.',
+    chapterRewrite:
+      'We couldn’t rewrite one of your chapters. It is unchanged.',
     report: 'We couldn’t send one of your reports.',
   },
 } as const;
