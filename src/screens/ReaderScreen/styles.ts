@@ -1,4 +1,3 @@
-import {PAGE_EDGE_WIDTH} from '../../features/page-curl';
 import {
   defineStyles,
   fontFamilies,
@@ -61,7 +60,7 @@ export const useReaderStyles = defineStyles(({colors}) => ({
   },
   innerArch: {flexShrink: 1},
   message: {alignSelf: 'stretch'},
-  messageContent: {flexGrow: 1, paddingHorizontal: PAGE_EDGE_WIDTH},
+  messageContent: {flexGrow: 1, paddingHorizontal: spacing.gutter},
 
   sizeControl: {
     flexDirection: 'row',

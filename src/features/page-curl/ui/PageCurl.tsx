@@ -3,18 +3,24 @@ import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
 
 import {usePageTurns, type PageTurnOptions} from '../hooks/usePageTurns';
-import {PageEdgeButton} from './PageEdgeButton';
+import {PageEdgeButton, type EdgeInsets} from './PageEdgeButton';
 import {TurningPage, type PageRenderer} from './TurningPage';
 
 interface PageCurlProps extends PageTurnOptions {
   renderPage: PageRenderer;
+  /** Keeps the tappable edges clear of controls, whose taps they would take. */
+  edgeInsets: EdgeInsets;
 }
 
 /** On each side of the current page, so that a second swipe need not wait for React. */
 const PRELOADED_PAGE_COUNT = 2;
 
 /** A stack of pages that curl under the finger. Turns run on the UI thread. */
-export const PageCurl: FC<PageCurlProps> = ({renderPage, ...turnOptions}) => {
+export const PageCurl: FC<PageCurlProps> = ({
+  renderPage,
+  edgeInsets,
+  ...turnOptions
+}) => {
   const {size, pageIds, currentPageId} = turnOptions;
   const {turnState, panGesture, turnPage} = usePageTurns(turnOptions);
   const preloadedCount = useDeferredValue(PRELOADED_PAGE_COUNT, 0);
@@ -40,11 +46,13 @@ export const PageCurl: FC<PageCurlProps> = ({renderPage, ...turnOptions}) => {
         <PageEdgeButton
           direction={-1}
           isDisabled={currentIndex === 0}
+          insets={edgeInsets}
           onTurn={turnPage}
         />
         <PageEdgeButton
           direction={1}
           isDisabled={currentIndex === pageIds.length - 1}
+          insets={edgeInsets}
           onTurn={turnPage}
         />
       </View>

@@ -7,19 +7,23 @@ import {scheduleOnUI} from 'react-native-worklets';
 import {DRAG_ACTIVATION_DISTANCE} from '../hooks/usePageTurns';
 import type {TurnDirection} from '../lib/dragGeometry';
 
+export interface EdgeInsets {
+  top: number;
+  bottom: number;
+}
+
 interface PageEdgeButtonProps {
   direction: TurnDirection;
+  insets: EdgeInsets;
   isDisabled: boolean;
   /** A worklet. */
   onTurn: (direction: TurnDirection) => void;
 }
 
-/** A control on a page must stay clear of this much at each side. */
-export const PAGE_EDGE_WIDTH = '15%';
-
 /** The invisible strip at a page's edge that turns it on a tap, or for a screen reader. */
 export const PageEdgeButton: FC<PageEdgeButtonProps> = ({
   direction,
+  insets,
   isDisabled,
   onTurn,
 }) => {
@@ -45,14 +49,14 @@ export const PageEdgeButton: FC<PageEdgeButtonProps> = ({
         onAccessibilityTap={handleActivation}
         accessibilityActions={[{name: 'activate'}]}
         onAccessibilityAction={handleActivation}
-        style={[styles.edge, styles[edgeName]]}
+        style={[styles.edge, styles[edgeName], insets]}
       />
     </GestureDetector>
   );
 };
 
 const styles = StyleSheet.create({
-  edge: {position: 'absolute', top: 0, bottom: 0, width: PAGE_EDGE_WIDTH},
+  edge: {position: 'absolute', width: '20%'},
   previousPage: {left: 0},
   nextPage: {right: 0},
 });

@@ -26,6 +26,8 @@ interface PaginatedBookProps {
   onPageChange: (page: BookPage) => void;
 }
 
+const STATUS_BUTTONS_HEIGHT = 160;
+
 export const PaginatedBook: FC<PaginatedBookProps> = ({
   chapters,
   sections,
@@ -62,6 +64,9 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
     [pages],
   );
 
+  const currentPage = findPage(pages, location);
+  const hasButtons = currentPage.content.kind === 'status';
+
   const renderPage = useCallback(
     (pageId: number, isInteractive: boolean) => (
       <PageContent
@@ -88,7 +93,13 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
           key={JSON.stringify(layout)}
           size={size}
           pageIds={pages.map(page => page.id)}
-          currentPageId={findPage(pages, location).id}
+          currentPageId={currentPage.id}
+          edgeInsets={{
+            top: layout.marginTop,
+            bottom: hasButtons
+              ? layout.marginBottom + STATUS_BUTTONS_HEIGHT
+              : 0,
+          }}
           renderPage={renderPage}
           onPageChange={pageId => onPageChange(pagesById[pageId])}
         />

@@ -1,37 +1,47 @@
-import type {PillId, PillProgress, Trait} from '../../../shared/api';
+import type {PillProgress} from '../../../shared/api';
 import {i18n} from '../../../shared/config';
 
-function describeSide({pillId, trait}: {pillId: PillId; trait: Trait}): string {
-  return i18n.t(`book.summary.sides.${pillId}`, {
-    trait: i18n.t(`traits.${trait}`),
-  });
+interface Side {
+  trait: string;
+  area: string;
+  timeMs: number;
+}
+
+function listSidesNewestFirst(pills: PillProgress[]): Side[] {
+  return pills
+    .flatMap(({id, newestResult}) =>
+      newestResult
+        ? {
+            trait: i18n.t(`traits.${newestResult.traits[0]}`),
+            area: i18n.t(`book.summary.areas.${id}`),
+            timeMs: Date.parse(newestResult.submittedAt),
+          }
+        : [],
+    )
+    .sort((first, second) => second.timeMs - first.timeMs);
 }
 
 /** Names the leading trait of the newest result, and of the newest that contrasts with it. */
 export function composeTagline(pills: PillProgress[]): string {
-  const [newest, ...others] = pills
-    .flatMap(({id, newestResult: result}) =>
-      result
-        ? [
-            {
-              pillId: id,
-              trait: result.traits[0],
-              time: Date.parse(result.submittedAt),
-            },
-          ]
-        : [],
-    )
-    .sort((first, second) => second.time - first.time);
-  if (!newest) {
+  const [newestSide, ...otherSides] = listSidesNewestFirst(pills);
+  if (!newestSide) {
     return i18n.t('book.summary.emptyTagline');
   }
-  const first = describeSide(newest);
-  const contrast =
-    others.find(({trait}) => trait !== newest.trait) ?? others.at(0);
-  return contrast
-    ? i18n.t('book.summary.twoSides', {
-        first,
-        second: describeSide(contrast).toLowerCase(),
+  const {trait, area} = newestSide;
+  const contrast = otherSides.find(side => side.trait !== trait);
+  if (contrast) {
+    return i18n.t('book.summary.contrastingSides', {
+      trait,
+      area,
+      otherTrait: contrast.trait.toLowerCase(),
+      otherArea: contrast.area,
+    });
+  }
+  return otherSides.length > 0
+    ? i18n.t('book.summary.sameSides', {
+        trait,
+        area,
+        otherArea: otherSides[0].area,
       })
-    : i18n.t('book.summary.oneSide', {first});
+    : i18n.t('book.summary.oneSide', {trait, area});
 }
