@@ -286,7 +286,7 @@ sets:
             interpretation: You might show consideration by taking your weight off a person and managing for yourself.
             recollection: When the tired tortoise stopped in the rain, you climbed down off her back and pitched a tent of your own.
           - id: family-2-tortoise-stops-signs
-            label: Think back to when she first slowed down
+            label: Think back to when the tortoise first slowed
             traits: [reflective, tender]
             interpretation: After something gives way, you seem to go back over the road for the signs that were there.
             recollection: Standing in the rain by the halted tortoise, you went back over the miles until you found where she had begun to slow.

@@ -48,7 +48,7 @@ bold:
   secondSentences:
     - Anyone unkind to one of yours will be hearing from you shortly.
     - The hard conversation usually starts with you clearing your throat.
-    - You can spot a mammoth under any number of doilies.
+    - If there is a mammoth in the room, you will be mentioning it.
 tender:
   titles:
     steady: The Porch Light
@@ -77,7 +77,7 @@ playful:
     generous: The Pudding Smuggler
   firstSentences:
     - You are the reason your household has words that nobody else understands.
-    - You can turn a wrong turning in the rain into everyone’s favourite holiday.
+    - You can make a wrong turning in the rain into everyone’s favourite holiday.
     - You inherited the family stories and have been improving them ever since.
   secondSentences:
     - Your end of the table is the one that gets told to settle down.
@@ -131,6 +131,6 @@ generous:
     - You have hold of the heavy end before anyone has asked who will take it.
     - You hand on the best of what you got, and a good deal that you never did.
   secondSentences:
-    - No one has ever left your place without something in foil.
+    - Nobody gets out of your kitchen without something in foil.
     - Somehow your bag is full of other people’s jumpers.
     - An heirloom stays with you only until someone admires it.

@@ -14,7 +14,7 @@ sets:
       bold:
         strength: In a home with you in it, things probably get said in the room where they happened. You will ask what that look meant while the plates are still warm. It can make for a lively ten minutes, and it saves everybody the three weeks of messages passed along through whoever is speaking to both sides.
         blindSpot: A row may be over for you the moment it has been had. You come downstairs hungry and friendly, and are puzzled to find the others still picking their way about. Those who only overheard it can take longest, since nobody thinks of making up with them.
-        tryThisMonth: When something next needs raising with one of your own, you might try doing it side by side and with no audience, over the drying-up or on the way to the shop. Use about half your usual volume. It may be interesting to see how much they say back when there is nobody to lose in front of.
+        tryThisMonth: When something next needs raising with one of your own, you might try doing it side by side and with no audience, over the drying-up or on the way to the shop. Use about half your usual volume. It may be interesting to see how much they say back when nobody is there to see who wins.
         question: Who goes silent when you clear the air, and what would they have said?
       tender:
         strength: You can probably read a home by ear. A bag put down too carefully, or a tread on the stairs that is slower than yesterday’s, tells you most of what happened. So the person who meant to slip off unnoticed finds you in the doorway with two mugs, asking nothing in particular.
@@ -28,12 +28,12 @@ sets:
         question: Which of your people might like to be teased about something more recent?
       reflective:
         strength: While the rest are busy being a family, you seem to be up in the gallery, following the plot. You see who changes the subject for whom, and who always gets up just before the praise. When somebody finally asks why lunch went so strangely, you can tell them, and without making anyone the villain.
-        blindSpot: Watching can look a good deal like judging to the people being watched. You may leave a gathering full of fondness, having said eleven words, while your host wonders what they did wrong. The warm conclusions you reach on the bus home seldom make the return trip.
+        blindSpot: Watching can look a good deal like judging to the people being watched. You may leave a gathering full of fondness, having worn your thinking face throughout, while your host wonders what they did wrong. The warm conclusions you reach on the bus home seldom make the return trip.
         tryThisMonth: After you next see your people, you could send one of them a single thing you noticed and liked. “You moved your chair so that she could hear” is about the size. It needs no theory attached. They may be astonished to learn what you were doing over there by the bookcase all afternoon.
         question: If somebody studied you at a family meal, what part would they say you play?
       independent:
         strength: You seem to have worked out how to belong to people without dissolving in them. You can leave a gathering at nine, decline to take sides and have a perfectly nice time on the back step. Others who feel swallowed by the group may look at you and realise that the door was never locked.
-        blindSpot: Your news may tend to reach home after it has finished happening. By the time you mention the move or the bad month, there is nothing left for anyone to do. To you that is tidy, but they might have liked to be there for the middle.
+        blindSpot: Your news may reach home after it has finished happening. By the time you mention the move or the bad month, there is nothing left for anyone to do. To you that is tidy, but they might have liked to be there for the middle.
         tryThisMonth: There may be some small matter you have not yet made up your mind about, a paint colour or a free weekend. You could mention it to one of your people while it is still wet. The decision stays with you. All they get is the rare treat of hearing about your life in the present tense.
         question: Who would you least mind knocking at your door, and have you told them?
       generous:
@@ -44,7 +44,7 @@ sets:
   - index: 2
     traits:
       steady:
-        strength: When something long and dull befalls your people, you tend to come into your own. Plenty will rally round for a weekend. You are still doing the Tuesday lift in the second year, with the folder in order and change for the car park, at a pace you knew you could keep up.
+        strength: The long, dull stretches of family life tend to bring out your best. Plenty will rally round for a weekend. You are still doing the Tuesday lift in the second year, with the folder in order and change for the car park, at a pace you knew you could keep up.
         blindSpot: A load that never wobbles looks light. Because you have not complained, the others may sincerely believe that the arrangement suits you, and you may be waiting for them to notice that it does not. Both sides can keep this up for a remarkably long time.
         tryThisMonth: Some evening, you could jot down everything you do for your people that would only be noticed if it stopped. Include the remembering, which is a job too. Nobody else has to see the page. You might simply put a small mark beside anything you took on “just for now”, and work out how long ago that was.
         question: If you sat down in the road tomorrow, who might turn out to be capable?
@@ -54,7 +54,7 @@ sets:
         tryThisMonth: You might ask to shadow whoever does a job in your family that you have never done, and copy their method exactly, as an apprentice would. Save any improvements until you have been through it twice. The step that looks most pointless could turn out to have a person, and a rather good story, behind it.
         question: What does everyone in your family assume that somebody else wants?
       bold:
-        strength: Every family has a message thread in which forty replies have settled nothing, and you may be the one who ends it. You name a day, ring the difficult person and ask the official to repeat that in plain words. In a frightening week, the others get to be frightened behind somebody who is moving.
+        strength: Many a family has a message thread in which forty replies have settled nothing, and you may be the one who ends it. You name a day, ring the difficult person and ask the official to repeat that in plain words. In a frightening week, the others get to be frightened behind somebody who is moving.
         blindSpot: Having grabbed the reins in an emergency, you might not notice when it ends. People stop offering opinions, since yours arrive first, and then you wonder why everything is left to you. The person being helped can feel like a parcel with excellent delivery arrangements.
         tryThisMonth: The next time a plan is needed and little hangs on it, you could announce that you will go along with whatever is decided, then sit on your hands. The silence may be long, and the picnic may be in a peculiar place. Notice who eventually speaks, and whether they seem to have been waiting some years.
         question: Which decision are you carrying that really belongs to the person it is about?
@@ -69,8 +69,8 @@ sets:
         tryThisMonth: You could ask the most overworked of your people for their dreariest job, and do it from start to finish. By all means wear a special hat. Paperwork and freezer drawers have rarely had the benefit of your talents, and the person you relieve might use the hour to be the amusing one for a change.
         question: Who has to be the sensible one so that you can be the fun?
       reflective:
-        strength: When your people start arguing about who is driving on Saturday, you can often hear the older question underneath, about who has always had to. You take your time, and then put it in a way that both sides recognise. Decisions made after you have spoken tend not to need making again.
-        blindSpot: While you are considering what would be fairest, somebody else has usually put their shoes on. Family jobs go to whoever moves first, so your care can end up weighing nothing on the day. The others may never learn how much of your night it took.
+        strength: Under an argument about who is driving on Saturday, you can often hear an older one about who has always had to. You take your time, and then put it in a way that both sides recognise. Decisions made after you have spoken tend not to need making again.
+        blindSpot: Much of your share of the load may be carried at three in the morning, going over what would be fairest for everyone. It is tiring work that appears on no rota. You can arrive already worn out by a problem, among people who think you have only just heard.
         tryThisMonth: If you have been turning over how best to support one of your people, you might offer the rough version now. “Would Thursday be any use?” commits you to very little. You can go on thinking while you are there, with a potato peeler in your hand, and may find that the kitchen supplies facts you were missing.
         question: What do you believe you owe your people, and who did that sum originally?
       independent:
@@ -79,7 +79,7 @@ sets:
         tryThisMonth: Perhaps there is one piece of the common load that could be wholly yours, done in your own way and with no committee. It might be the forms, the hedge or a monthly call to somebody talkative. You could offer to take just that. A duty with a fence round it may prove surprisingly pleasant to keep.
         question: What would you let your people carry for you, if it came without opinions attached?
       generous:
-        strength: When one of your own is in difficulty, you seem to skip the stage of asking whether there is anything you can do. You are already outside with boxes. Your sofa, your Saturday and your good coat are treated as common property, so the people around you take risks knowing that they have somewhere to land.
+        strength: You seem to skip the stage of asking a person in difficulty whether there is anything you can do. You are already outside with boxes. Your sofa, your Saturday and your good coat are treated as common property, so the people around you take risks knowing that they have somewhere to land.
         blindSpot: You may volunteer so fast that nobody else gets the chance to find out they would have. Over the years the others grow a little helpless, and you grow a little sore. When it finally comes out, over something like a dishcloth, they are honestly amazed.
         tryThisMonth: When the next call for help goes round, you might let an hour pass before answering. Go for a walk if that makes it easier. If somebody else has stepped in by then, try thanking them without adding a contribution of your own. If nobody has, you could offer half, and name a person who might enjoy the rest.
         question: Who in your family has never had the pleasure of coming to your rescue?
@@ -92,7 +92,7 @@ sets:
         question: Which of your traditions would you start today, if nobody had ever thought of it?
       curious:
         strength: The official version of your people’s history has probably never quite satisfied you. You notice that the dates leave a spare year, and that nobody can name the woman on the left. Because you ask while there is still someone to ask, whole lives that had shrunk to a single anecdote get their details back.
-        blindSpot: What is a mystery to you may be a Tuesday that somebody else had to live through. In the pleasure of getting the pieces to fit, you can miss that the person opposite has begun folding and refolding a napkin. Some gaps were left on purpose.
+        blindSpot: Your favourite mystery may be a year that somebody else had to live through. In the pleasure of getting the pieces to fit, you can miss that the person opposite has begun folding and refolding a napkin. Some gaps were left on purpose.
         tryThisMonth: You could ask someone who goes back further than you about a thing of no importance, such as what their first kitchen smelled of or how they got to school. Leave the great riddles alone for the day. Small questions let people choose how far in to go, and they sometimes go a very long way.
         question: What will somebody wish they had asked you, sixty winters from now?
       bold:
@@ -106,7 +106,7 @@ sets:
         tryThisMonth: If you have a picture of yourself at nine or so, or can call one to mind, you might give it the look you usually save for other people. Notice the haircut, and what that person was trying hard at. Then perhaps do one small thing they would have loved, such as having toast for dinner in a blanket.
         question: Which keepsake do you love, and which do you only feel sorry for?
       playful:
-        strength: In your hands the past tends to get up and do the voices. You can bring back someone long gone with one sniff and a way of holding a cup, and turn the worst holiday on record into a request number. Younger listeners end up fond of people they never met, which dates alone never manage.
+        strength: In your hands the past tends to get up and do the voices. You can bring back someone long gone with one sniff and a way of holding a cup, and turn the worst holiday on record into a request number. Younger listeners end up fond of people they never met, just from hearing you.
         blindSpot: A story that always gets its laugh can set hard. You may have told the funny version of some bad year so often that the other one is difficult to reach. Anyone who was there, and did not find it funny, is left with nowhere to put that.
         tryThisMonth: You might take one of your best-loved family routines to somebody else who was present, and ask how they remember it. Let them tell it badly, with the ending in the wrong place. There could be a detail you cut long ago for the sake of the timing, and you may now be glad to have it back.
         question: Which of your funniest stories would sound quite different if you told it slowly?
