@@ -1,4 +1,4 @@
-import {and, desc, eq, gte, lt, sql} from 'drizzle-orm';
+import {and, desc, eq, lt, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/database.ts';
 import {capsules} from './tables.ts';
 
@@ -8,13 +8,10 @@ const {id, date, quotaIndex, content, done} = capsules;
 const rowColumns = {id, date, quotaIndex, content, done};
 const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
 
-export const selectWeekCapsules = definePreparedQuery(database =>
-  database
-    .select(rowColumns)
-    .from(capsules)
-    .where(and(belongsToUser, gte(date, sql.placeholder('weekStart'))))
-    .prepare('select_week_capsules'),
-);
+/** Yields `CapsuleRow`s, as a subquery. $1 is the user id, $2 the date and $3 its Monday. */
+export const SELECT_WEEK_CAPSULES = `
+  select id, date, quota_index as "quotaIndex", content, done
+  from capsules where user_id = $1 and date between $3 and $2`;
 
 export const selectCapsulePage = definePreparedQuery(database =>
   database

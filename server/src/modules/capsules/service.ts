@@ -1,14 +1,16 @@
 import {getLocalDate, getWeekStart} from '../../calendar/local-date.ts';
+import {CAPSULE_REPEAT_INTERVAL_DAYS} from '../../content/index.ts';
 import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {generateDailyContent} from '../daily/generation.ts';
+import {getDailyHistory, type HistorySource} from '../daily/history.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {
   insertCapsule,
   PAGE_SIZE,
   selectCapsulePage,
-  selectWeekCapsules,
+  SELECT_WEEK_CAPSULES,
   updateCapsuleDone,
 } from './queries.ts';
 import type {Capsule, CapsulePage} from './schemas.ts';
@@ -17,6 +19,13 @@ import {
   serializeCapsule,
   summarizeCapsules,
 } from './summary.ts';
+import type {CapsuleRow} from './tables.ts';
+
+const HISTORY_SOURCE: HistorySource = {
+  tableName: 'capsules',
+  repeatIntervalDays: CAPSULE_REPEAT_INTERVAL_DAYS,
+  currentRowsQuery: SELECT_WEEK_CAPSULES,
+};
 
 export async function openCapsule(
   dependencies: Dependencies,
@@ -26,8 +35,14 @@ export async function openCapsule(
   const {access, catalog, user} = userContext;
   const {isPaid} = access.current;
   const date = getLocalDate(user, clock.getCurrentTime());
-  const week = {userId: user.id, weekStart: getWeekStart(date)};
-  const weekCapsules = await selectWeekCapsules(database).execute(week);
+  const weekStart = getWeekStart(date);
+  const history = await getDailyHistory<CapsuleRow>(
+    database,
+    userContext,
+    HISTORY_SOURCE,
+    {date, startDate: weekStart},
+  );
+  const weekCapsules = history.currentRows;
 
   const summary = summarizeCapsules(weekCapsules, date, isPaid);
   if (summary.today) {
@@ -44,9 +59,16 @@ export async function openCapsule(
   const row = await generateDailyContent(dependencies, userContext, {
     kind: 'capsule',
     date,
+    history,
     templates: catalog.templates.capsules,
     insertRow: (executor, values) =>
-      insertCapsule(executor).execute({...values, ...week, date, quotaIndex}),
+      insertCapsule(executor).execute({
+        ...values,
+        userId: user.id,
+        weekStart,
+        date,
+        quotaIndex,
+      }),
   });
   // Without a row, a parallel request took the date or quotaIndex; the next read includes it.
   return row ? serializeCapsule(row) : openCapsule(dependencies, userContext);

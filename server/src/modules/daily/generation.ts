@@ -7,12 +7,13 @@ import type {ContentSource} from '../../generation/schemas.ts';
 import {ApiError} from '../../http/errors.ts';
 import {canUseLanguageService} from '../users/consent.ts';
 import type {UserContext} from '../users/user-context.ts';
-import {getDailyHistory, type DailyKind} from './history.ts';
 import type {DailyProvenance} from './schemas.ts';
-import {selectDailyTopic} from './topic.ts';
+import {selectDailyTopic, type DailyHistory} from './topic.ts';
 
 /** Leaves time to store a template and respond within 5 s. */
 const DAILY_GENERATION_TIMEOUT_MS = 4_500;
+
+type DailyKind = 'capsule' | 'rainbow';
 
 export type DailyContent<Kind extends DailyKind> = OutputByKind[Kind] &
   DailyProvenance;
@@ -21,6 +22,7 @@ interface DailyRequest<Kind extends DailyKind, Row> {
   kind: Kind;
   date: string;
   slot?: RainbowSlot;
+  history: DailyHistory;
   templates: DailyEntries<OutputByKind[Kind] & {id: string}>;
   /** Resolves with no row when a parallel request has stored a conflicting one. */
   insertRow: (
@@ -33,11 +35,9 @@ interface DailyRequest<Kind extends DailyKind, Row> {
 export async function generateDailyContent<Kind extends DailyKind, Row>(
   dependencies: Dependencies,
   userContext: UserContext,
-  {kind, date, slot, templates, insertRow}: DailyRequest<Kind, Row>,
+  {kind, date, slot, history, templates, insertRow}: DailyRequest<Kind, Row>,
 ): Promise<Row | undefined> {
   const {clock, database, languageService} = dependencies;
-  const startTimeMs = clock.getCurrentTime().getTime();
-  const history = await getDailyHistory(database, userContext, kind, date);
   const {template, templateBasis, writerBasis} = selectDailyTopic(
     templates,
     history,
@@ -74,7 +74,7 @@ export async function generateDailyContent<Kind extends DailyKind, Row>(
       choiceLabels: writerBasis ? [writerBasis.choiceLabel] : [],
       slot,
     },
-    deadline: new Date(startTimeMs + timeoutMs),
+    deadline: new Date(clock.getCurrentTime().getTime() + timeoutMs),
     composeTemplate: () => template,
     storeContent,
   });

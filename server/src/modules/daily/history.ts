@@ -1,25 +1,20 @@
 import {addDays} from '../../calendar/local-date.ts';
-import {
-  CAPSULE_REPEAT_INTERVAL_DAYS,
-  PILL_IDS,
-  RAINBOW_REPEAT_INTERVAL_DAYS,
-  resolveAnswers,
-  type TopTraits,
-} from '../../content/index.ts';
+import {PILL_IDS, resolveAnswers, type TopTraits} from '../../content/index.ts';
 import {getSingleRow, type Database} from '../../db/database.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
 import type {AttemptRow} from '../attempts/tables.ts';
 import type {UserContext} from '../users/user-context.ts';
 import type {DailyHistory} from './topic.ts';
 
-const HISTORY_SOURCES = {
-  capsule: {tableName: 'capsules', dayCount: CAPSULE_REPEAT_INTERVAL_DAYS},
-  rainbow: {tableName: 'rainbow_days', dayCount: RAINBOW_REPEAT_INTERVAL_DAYS},
-};
+export interface HistorySource {
+  tableName: string;
+  repeatIntervalDays: number;
+  /** Selects the rows that decide the quota. $1 is the user id, $2 `date` and $3 `startDate`. */
+  currentRowsQuery: string;
+}
 
-export type DailyKind = keyof typeof HISTORY_SOURCES;
-
-interface HistoryRow {
+interface HistoryRow<Row> {
+  currentRows: Row[];
   attempts: (Pick<
     AttemptRow,
     'pillId' | 'setIndex' | 'setRevision' | 'answers'
@@ -27,9 +22,15 @@ interface HistoryRow {
   recentTemplateIds: string[];
 }
 
-function buildHistoryQuery(tableName: string): string {
+function buildHistoryQuery({
+  tableName,
+  currentRowsQuery,
+}: HistorySource): string {
   return `
     select
+      to_json(array(
+        select current_row from (${currentRowsQuery}) as current_row
+      )) as "currentRows",
       to_json(array(
         select result
         from unnest('{${PILL_IDS.join()}}'::text[]) as pills (id)
@@ -44,24 +45,29 @@ function buildHistoryQuery(tableName: string): string {
       )) as attempts,
       to_json(array(
         select template_id from ${tableName}
-        where user_id = $1 and date >= $2
+        where user_id = $1 and date between $2 and $3
         order by date desc
       )) as "recentTemplateIds"`;
 }
 
-export async function getDailyHistory(
+/** Reads all that opening a capsule or a Rainbow part needs, in one round trip. */
+export async function getDailyHistory<Row>(
   database: Database,
   {catalog, user}: UserContext,
-  kind: DailyKind,
-  date: string,
-): Promise<DailyHistory> {
-  const {tableName, dayCount} = HISTORY_SOURCES[kind];
-  const {rows} = await database.$client.query<HistoryRow>({
-    name: `select_${kind}_history`,
-    text: buildHistoryQuery(tableName),
-    values: [user.id, addDays(date, -dayCount)],
+  source: HistorySource,
+  {date, startDate}: {date: string; startDate: string},
+): Promise<DailyHistory & {currentRows: Row[]}> {
+  const {rows} = await database.$client.query<HistoryRow<Row>>({
+    name: `select_${source.tableName}_history`,
+    text: buildHistoryQuery(source),
+    values: [
+      user.id,
+      date,
+      startDate,
+      addDays(date, -source.repeatIntervalDays),
+    ],
   });
-  const {attempts, recentTemplateIds} = getSingleRow(rows);
+  const {attempts, currentRows, recentTemplateIds} = getSingleRow(rows);
   const results = attempts.map(attempt => ({
     pillId: attempt.pillId,
     traits: attempt.traits,
@@ -69,5 +75,5 @@ export async function getDailyHistory(
       ({choice}) => choice,
     ),
   }));
-  return {results, recentTemplateIds};
+  return {currentRows, results, recentTemplateIds};
 }

@@ -42,6 +42,7 @@ function selectBasis(
   results: PillResult[],
   trait: Trait,
   rotationIndex: number,
+  pillOffset = 0,
 ): DailyBasis | null {
   const basesByPill = results
     .map(({pillId, choices}) =>
@@ -52,7 +53,8 @@ function selectBasis(
       })),
     )
     .filter(bases => bases.length > 0);
-  const pillBases = getCyclicItem(basesByPill, rotationIndex) ?? [];
+  const pillBases =
+    getCyclicItem(basesByPill, rotationIndex + pillOffset) ?? [];
   const cycleIndex = Math.floor(rotationIndex / basesByPill.length);
   return getCyclicItem(pillBases, cycleIndex) ?? null;
 }
@@ -65,14 +67,14 @@ export function selectDailyTopic<Entry extends {id: string}>(
   const rankedTraits = rankTraitsAcrossPills(results.map(({traits}) => traits));
   const template = selectDailyEntry(entries, rankedTraits, recentTemplateIds);
   const templateTrait = TRAITS.find(trait => entries[trait].includes(template));
-  // Consecutive templates differ in trait rank or in index, so their sum changes the pill.
+  // Consecutive templates share an index, so the trait's rank offsets the pill.
   const templateBasis =
     templateTrait &&
     selectBasis(
       results,
       templateTrait,
-      entries[templateTrait].indexOf(template) +
-        Math.max(rankedTraits.indexOf(templateTrait), 0),
+      entries[templateTrait].indexOf(template),
+      Math.max(rankedTraits.indexOf(templateTrait), 0),
     );
   if (templateBasis) {
     return {template, templateBasis, writerBasis: templateBasis};

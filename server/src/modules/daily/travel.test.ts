@@ -23,10 +23,8 @@ async function getMaxGrantCount(
 ) {
   const {clock, signInUser} = await createTestServer();
   const counts: number[] = [];
-  for (const {initialTimezone, steps} of fc.sample(travelArbitrary, {
-    seed: 6,
-    numRuns: 8,
-  })) {
+  const itineraries = await fc.sample(travelArbitrary, {seed: 6, numRuns: 8});
+  for (const {initialTimezone, steps} of itineraries) {
     const {client} = await signInUser({timezone: initialTimezone});
     const grants: Grant[] = [];
     for (const [stepIndex, {time, timezone}] of steps.entries()) {

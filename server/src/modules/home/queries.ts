@@ -6,6 +6,7 @@ import {
   type NewestAttemptRow,
   type SetProgress,
 } from '../attempts/set-progress.ts';
+import {SELECT_WEEK_CAPSULES} from '../capsules/queries.ts';
 import type {CapsuleRow} from '../capsules/tables.ts';
 import type {RainbowScope, SlotUsage} from '../rainbow/summary.ts';
 
@@ -15,21 +16,19 @@ interface DailyRows {
 }
 
 // One statement, because a round trip costs more than these index scans.
+// Ranges have both bounds: with one, PostgreSQL plans the statement on every execution.
 const SELECT_HOME_ROWS = `
   select
     to_json(array(
       select attempt from (${SELECT_NEWEST_ATTEMPTS}) as attempt
     )) as attempts,
     to_json(array(
-      select capsule from (
-        select id, date, quota_index as "quotaIndex", content, done
-        from capsules where user_id = $1 and date >= $2
-      ) as capsule
+      select capsule from (${SELECT_WEEK_CAPSULES}) as capsule
     )) as "weekCapsules",
     to_json(array(
       select rainbow_day from (
         select date, opened_slots as "openedSlots", free_slot as "freeSlot"
-        from rainbow_days where user_id = $1 and date >= $3
+        from rainbow_days where user_id = $1 and date between $4 and $2
       ) as rainbow_day
     )) as "rainbowDays"`;
 
@@ -53,7 +52,7 @@ export async function selectHomeRows(
   >({
     name: 'select_home_rows',
     text: SELECT_HOME_ROWS,
-    values: [userId, getWeekStart(date), eveningDate],
+    values: [userId, date, getWeekStart(date), eveningDate],
   });
   const {attempts, ...dailyRows} = getSingleRow(rows);
   return {

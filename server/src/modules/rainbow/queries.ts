@@ -1,4 +1,4 @@
-import {and, eq, gte, sql} from 'drizzle-orm';
+import {and, between, eq, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/database.ts';
 import {rainbowDays} from './tables.ts';
 
@@ -18,9 +18,20 @@ export const selectCurrentRainbowDays = definePreparedQuery(database =>
   database
     .select()
     .from(rainbowDays)
-    .where(and(belongsToUser, gte(date, sql.placeholder('eveningDate'))))
+    .where(
+      and(
+        belongsToUser,
+        between(date, sql.placeholder('eveningDate'), sql.placeholder('date')),
+      ),
+    )
     .prepare('select_current_rainbow_days'),
 );
+
+/** The same rows, as a subquery. $1 is the user id, $2 the date and $3 the evening date. */
+export const SELECT_CURRENT_RAINBOW_DAYS = `
+  select id, user_id as "userId", date, opened_slots as "openedSlots",
+    free_slot as "freeSlot", template_id as "templateId", content
+  from rainbow_days where user_id = $1 and date between $3 and $2`;
 
 /** Keeps the stored text. Returns no row when the date already has a different free slot. */
 export const upsertOpenedSlot = definePreparedQuery(database =>

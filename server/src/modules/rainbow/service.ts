@@ -1,12 +1,21 @@
-import {RAINBOW_SLOTS, type RainbowSlot} from '../../content/index.ts';
+import {
+  RAINBOW_REPEAT_INTERVAL_DAYS,
+  RAINBOW_SLOTS,
+  type RainbowSlot,
+} from '../../content/index.ts';
 import type {QueryExecutor} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import {generateDailyContent} from '../daily/generation.ts';
+import {getDailyHistory, type HistorySource} from '../daily/history.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getRainbowAudioText} from './audio-text.ts';
-import {selectCurrentRainbowDays, upsertOpenedSlot} from './queries.ts';
+import {
+  SELECT_CURRENT_RAINBOW_DAYS,
+  selectCurrentRainbowDays,
+  upsertOpenedSlot,
+} from './queries.ts';
 import type {RainbowDay} from './schemas.ts';
 import {
   findShownRow,
@@ -16,25 +25,16 @@ import {
 } from './summary.ts';
 import type {RainbowRow} from './tables.ts';
 
-interface RainbowState {
-  /** The rows of `scope.date` and `scope.eveningDate`. */
-  rows: RainbowRow[];
-  scope: RainbowScope;
-}
+const HISTORY_SOURCE: HistorySource = {
+  tableName: 'rainbow_days',
+  repeatIntervalDays: RAINBOW_REPEAT_INTERVAL_DAYS,
+  currentRowsQuery: SELECT_CURRENT_RAINBOW_DAYS,
+};
 
-async function getRainbowState(
-  {clock, database}: Dependencies,
-  userContext: UserContext,
-): Promise<RainbowState> {
-  const scope = getRainbowScope(userContext, clock.getCurrentTime());
-  const rows = await selectCurrentRainbowDays(database).execute({
-    userId: userContext.user.id,
-    eveningDate: scope.eveningDate,
-  });
-  return {rows, scope};
-}
-
-function serializeRainbowDay({rows, scope}: RainbowState): RainbowDay {
+function serializeRainbowDay(
+  rows: RainbowRow[],
+  scope: RainbowScope,
+): RainbowDay {
   const day: RainbowDay = {
     date: scope.date,
     morning: null,
@@ -68,10 +68,15 @@ function serializeRainbowDay({rows, scope}: RainbowState): RainbowDay {
 }
 
 export async function getRainbowDay(
-  dependencies: Dependencies,
+  {clock, database}: Dependencies,
   userContext: UserContext,
 ): Promise<RainbowDay> {
-  return serializeRainbowDay(await getRainbowState(dependencies, userContext));
+  const scope = getRainbowScope(userContext, clock.getCurrentTime());
+  const rows = await selectCurrentRainbowDays(database).execute({
+    userId: userContext.user.id,
+    ...scope,
+  });
+  return serializeRainbowDay(rows, scope);
 }
 
 export async function openRainbowSlot(
@@ -79,12 +84,20 @@ export async function openRainbowSlot(
   userContext: UserContext,
   slot: RainbowSlot,
 ): Promise<RainbowDay> {
-  const {rows, scope} = await getRainbowState(dependencies, userContext);
+  const {clock, database} = dependencies;
+  const scope = getRainbowScope(userContext, clock.getCurrentTime());
+  const {date, eveningDate, isPaid} = scope;
+  const history = await getDailyHistory<RainbowRow>(
+    database,
+    userContext,
+    HISTORY_SOURCE,
+    {date, startDate: eveningDate},
+  );
+  const rows = history.currentRows;
   if (findShownRow(rows, scope, slot)) {
-    return serializeRainbowDay({rows, scope});
+    return serializeRainbowDay(rows, scope);
   }
 
-  const {date, isPaid} = scope;
   const storeOpenedSlot = (
     executor: QueryExecutor,
     {templateId, content}: Pick<RainbowRow, 'templateId' | 'content'>,
@@ -100,11 +113,12 @@ export async function openRainbowSlot(
 
   const existingRow = rows.find(row => row.date === date);
   const storedRow = existingRow
-    ? (await storeOpenedSlot(dependencies.database, existingRow)).at(0)
+    ? (await storeOpenedSlot(database, existingRow)).at(0)
     : await generateDailyContent(dependencies, userContext, {
         kind: 'rainbow',
         date,
         slot,
+        history,
         templates: userContext.catalog.templates.rainbow,
         insertRow: storeOpenedSlot,
       });
@@ -114,8 +128,8 @@ export async function openRainbowSlot(
       `The free Rainbow slot of ${date} has been used.`,
     );
   }
-  return serializeRainbowDay({
-    rows: [storedRow, ...rows.filter(row => row !== existingRow)],
+  return serializeRainbowDay(
+    [storedRow, ...rows.filter(row => row !== existingRow)],
     scope,
-  });
+  );
 }
