@@ -1,7 +1,7 @@
 steady:
   titles:
     curious: The Patient Navigator
-    bold: The Mountain Mover
+    bold: The Unswerving Course
     tender: The Lantern in the Window
     playful: The Whistling Wayfarer
     reflective: The Taker of Long Views
@@ -27,7 +27,7 @@ curious:
   firstSentences:
     - You steer by whatever you have not seen the other side of.
     - One lifetime strikes you as a stingy allowance for a universe this size.
-    - You would be a little sorry to find the meaning of life and have to stop looking.
+    - Handed the meaning of life, you would have some follow-up questions.
   secondSentences:
     - A wrong turning is forgiven as soon as it gets interesting.
     - While waiting for one marvel, you usually spot three more.
@@ -35,7 +35,7 @@ curious:
 bold:
   titles:
     steady: The Standard-Bearer
-    curious: The Comet Chaser
+    curious: The Dawn Chaser
     tender: The Champion of Lost Causes
     playful: The Glorious Long Shot
     reflective: The Considered Leap
@@ -56,8 +56,8 @@ tender:
     bold: The Heart That Sets Out
     playful: The Moonlit Softie
     reflective: The Evening Star
-    independent: The Desert Rose
-    generous: The Oasis
+    independent: The Wayside Wildflower
+    generous: The Kindly Light
   firstSentences:
     - Ask where your life is heading and you answer with names.
     - At the sight of a lifetime, you turn to see the face beside you.
@@ -89,7 +89,7 @@ reflective:
     curious: The Midnight Philosopher
     bold: The Turning Point
     tender: The Long Echo
-    playful: The Smiling Sphinx
+    playful: The Twinkling Sage
     independent: The Far-Sighted Soul
     generous: The Cairn Builder
   firstSentences:
@@ -122,7 +122,7 @@ generous:
     steady: The Good Ancestor
     curious: The Wayside Guide
     bold: The Beacon Lighter
-    tender: The Wellspring
+    tender: The Wayfarer’s Well
     playful: The Scatterer of Stardust
     reflective: The Light Passed On
     independent: The Unseen Trail Maker

@@ -23,18 +23,18 @@ sets:
         question: What still moves you when there is nobody nearby to catch a feeling from?
       playful:
         strength: Enjoyment seems to be how you tell a live road from a dead one. You joined for a laugh, stayed because the people were funny, and somehow ended up with a thing you love. Since you collect your reward as you go, a destination that falls through can never take the whole trip with it.
-        blindSpot: Saying that you are only in it for fun is excellent insurance. If it comes to nothing, you never really tried. There may be one ambition that you have been passing off as a lark for so long that nobody has thought to help you with it.
+        blindSpot: Saying that you are only in it for fun is an excellent safety net. If it comes to nothing, you never really tried. There may be one ambition that you have been passing off as a lark for so long that nobody has thought to help you with it.
         tryThisMonth: Think of the thing you always say you will do when you run away, be it the goat farm or the seaside puppet theatre. You might give it twenty minutes with a straight face. Which part of the joke is the part you mean? There may be an afternoon-sized version within a bus ride of your door.
         question: Which of your silly ideas would you be secretly sorry never to have tried?
       reflective:
         strength: You tend to navigate by looking backwards, as rowers do. On a late bus you go over the year, notice which days had life in them, and draw a conclusion that alters the next one. It means your mistakes rarely need repeating, and that you can say why you live the way you do.
         blindSpot: You may be waiting to understand a path fully before you set foot on it. Unfortunately most of the evidence is kept at the far end. A possibility can be considered so thoroughly, over so many baths, that it starts to feel like something you already did.
         tryThisMonth: You might pick one possibility that you have been turning over for a year and give it a single hour in the real world. Visit the place, or sit at the back of the meeting. Call it research, with no decision attached. At the very least, your next long think will have some new material to work on.
-        question: What do you already know about your direction that further thought is unlikely to change?
+        question: Which way have you been leaning for so long that it counts as a direction?
       independent:
         strength: Watching everyone you know head the same way appears to exert very little pull on you. You can admire the announcement, sign the card and go home with your own plans undisturbed. As a result, most of what is in your life was picked by you, and you could say what each piece is doing there.
         blindSpot: Always leaving the caravan is another way of being steered by it. If something you want happens to be popular, you may go off it on principle, and so miss a few ordinary satisfactions that are crowded for the simple reason that they are good.
-        tryThisMonth: Is there something thoroughly conventional that you have a sneaking wish to try? You could go along once, to the park run or the book that everyone is reading, strictly as a private citizen. Judge it as you would if you had discovered it yourself. Liking it would commit you to nothing, and nobody has to be told.
+        tryThisMonth: Is there something thoroughly conventional that you have a sneaking wish to try? You could go along once, to the park run or the film that everyone is talking about, strictly as a private citizen. Judge it as you would if you had discovered it yourself. Liking it would commit you to nothing, and nobody has to be told.
         question: What would you still want if it suddenly became what everybody wanted?
       generous:
         strength: You may never have needed to go looking for a purpose, since one keeps knocking to ask if you have a minute. You see a gap in a rota or a neighbour struggling with a gate, and the day has a point. Followed for years, those small answers can amount to a remarkably clear direction.
@@ -64,7 +64,7 @@ sets:
         tryThisMonth: You could choose one habit that you picked up from somebody you miss, a recipe or a turn of phrase, and pass it to a person who never met them. Say whose it was. It may be a relief to find that a memory can go out and about, and that you are no longer its only address.
         question: What are you already missing that is in fact still here?
       playful:
-        strength: You may be one of the few people who are not waiting for life to begin. The queue gets a game, the power cut gets ghost stories, and a wet Wednesday is declared a festival of toast. When others look back for the good old days, a surprising number turn out to have been your idea.
+        strength: You do not appear to be waiting for life to begin. The queue gets a game, the power cut gets ghost stories, and a wet Wednesday is declared a festival of toast. When others look back for the good old days, a surprising number turn out to have been your idea.
         blindSpot: The present is such good company that the future seldom gets a word in. Things you truly mean to do, the ones with a boring first step, can be put off very pleasantly for years. Birthdays with a nought on the end may come as a shock.
         tryThisMonth: You might write a postcard from yourself at ninety, in character, complaining about the food and boasting about one thing you got round to. Write it quickly and see what the boast turns out to be. If it surprises you, the card could live on the fridge for a while, where its author can keep an eye on you.
         question: What would be even more fun in ten years if you began it now?
@@ -81,7 +81,7 @@ sets:
       generous:
         strength: Your idea of the future seems to have other people living in it. You label the fuse box for the next tenant and plant bulbs in a garden you are leaving. Being absent from the happy ending hardly troubles you, and that lets you care about things far longer than one lifetime would normally allow.
         blindSpot: You may treat your own hours as the ones that do not count. Everybody gets a turn at the telescope, and yours is to be after the last of them. Since the queue keeps growing, something you have always wanted to see could set while you are holding coats.
-        tryThisMonth: When something good and limited next comes round, a window seat or the one free afternoon, you might take it at the first time of asking. Notice who looks pleased. People who have had many turns thanks to you may have been waiting a long while for the chance to watch you have one.
+        tryThisMonth: When something good and limited next comes round, a window seat or the one free afternoon, you might take it at the first time of asking. Notice who looks pleased. People who have had many turns thanks to you might dearly like the chance to watch you have one.
         question: What have you been saving for when everyone else has been seen to?
   - index: 3
     traits:
@@ -91,7 +91,7 @@ sets:
         tryThisMonth: On an ordinary walk, you might go through your regular duties and ask of each one who first handed it to you. There is no call to put anything down. Just notice which ones you would recognise as your own in a lost property office, and whether those happen to be the ones that feel lightest.
         question: How would you know, on the day, that you had climbed far enough?
       curious:
-        strength: Not knowing what you are for seems to bother you less than it interests you. You quiz the beekeeper and the night porter about their days, and have collected dozens of ways to live well. With so many specimens to hand, you are hard to convince that there is only one kind of success.
+        strength: You seem to treat the question of what you are for as fieldwork. You quiz the beekeeper and the night porter about their days, and have collected dozens of ways to live well. With so many specimens to hand, you are hard to convince that there is only one kind of success.
         blindSpot: You might find the thing that suits you and keep searching out of sheer momentum. Contentment offers so few clues to follow that it can be mistaken for boredom. A perfectly good answer may have been sitting in your kitchen for years, filed as a promising lead.
         tryThisMonth: For one week, you could suppose that the search is over and that your present life is the answer. Then investigate it as a visiting researcher would. What does this person evidently value, going by the shelves and the shoes? The findings may be odder and more coherent than anything you expected to discover elsewhere.
         question: If you had already found your thing, what would the evidence look like?
@@ -117,8 +117,8 @@ sets:
         question: Which part of your life is going well without ever having been examined?
       independent:
         strength: You seem to keep your own accounts of success, in a currency nobody else uses. A year that looks empty on paper may have been your best, for reasons involving a shed. Praise is pleasant but gets no vote, so you can be satisfied without waiting for the results to be announced.
-        blindSpot: Being your own judge leaves you with no court of appeal. In a season when you lose faith in what you are doing, kind words from others bounce off, since you ruled them inadmissible long ago. Your private standard may also be harsher than any you escaped.
-        tryThisMonth: You might ask someone whose life you respect when they have seen you look most like yourself. Treat the reply as a witness statement, which you remain free to overrule. They have had a view of your face that you have never had, and may mention an occasion that you had left out of the record entirely.
+        blindSpot: Marking your own life leaves you nobody to ask for a second opinion. In a season when you lose faith in what you are doing, kind words from others bounce off, since you stopped counting them long ago. Your private standard may also be harsher than any you escaped.
+        tryThisMonth: You might ask someone whose life you respect when they have seen you look most like yourself. Treat the reply as a sighting, which you remain free to doubt. They have had a view of your face that you have never had, and may mention an occasion that you had left out of the record entirely.
         question: Would you hold anyone else to the standard you have privately set yourself?
       generous:
         strength: Other people’s summits seem to count towards your total. When someone you once helped with an application gets the letter, you are lit up for the rest of the day. It gives you many more chances of good news than one life could supply, and a kind of ambition that leaves nobody around you smaller.
