@@ -8,6 +8,16 @@ interface FakeBillingControlsProps {
   billing: FakeBilling;
 }
 
+const OUTCOME_LABELS: Record<FakeOutcome, string> = {
+  success: 'Success',
+  pending: 'Pending',
+  cancelled: 'Cancelled',
+  failed: 'Failed',
+  refunded: 'Refunded',
+  storeUnavailable: 'Store unavailable',
+  emptyCatalogue: 'Empty catalogue',
+};
+
 /** A panel that needs no provider, so that a dev entry can render it outside `App`. */
 export const FakeBillingControls = ({
   billing,
@@ -25,12 +35,12 @@ export const FakeBillingControls = ({
 
   return (
     <View style={styles.panel}>
-      <Text style={styles.heading}>Fake store outcome: {selectedOutcome}</Text>
+      <Text style={styles.heading}>Fake store: next purchases</Text>
       {FAKE_OUTCOMES.map(outcome => (
         <Button
           key={outcome}
-          title={outcome}
-          disabled={outcome === selectedOutcome}
+          title={`${outcome === selectedOutcome ? '✓ ' : ''}${OUTCOME_LABELS[outcome]}`}
+          color={outcome === selectedOutcome ? 'darkslateblue' : 'slategray'}
           onPress={() => handleSelect(outcome)}
         />
       ))}

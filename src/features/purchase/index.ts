@@ -16,5 +16,4 @@ export {
   refreshPurchases,
 } from './model/purchaseQueries';
 export type {ProductStatus} from './model/types';
-export {ProductBadge} from './ui/ProductBadge';
 export {TransferSheet} from './ui/TransferSheet';

@@ -1,12 +1,23 @@
-import {defineStyles, radii, sizes, spacing} from '../../shared/ui';
+import {
+  areaTones,
+  defineStyles,
+  palette,
+  radii,
+  sizes,
+  spacing,
+} from '../../shared/ui';
 
 export const usePaywallStyles = defineStyles(({colors}) => ({
   content: {gap: spacing.xs},
   backdrop: {height: '38%'},
   heading: {alignItems: 'center', gap: spacing.xxs, marginBottom: spacing.xs},
   artwork: {alignItems: 'center', justifyContent: 'center'},
-  options: {gap: spacing.xs},
-  groupCaption: {marginTop: spacing.xs, marginLeft: spacing.xxs},
+  capsuleDisc: {
+    borderRadius: radii.round,
+    backgroundColor: areaTones.purpose.dark,
+  },
+  options: {gap: 10},
+  groupCaption: {marginTop: spacing.xxs, marginLeft: spacing.xxs},
   // The border and padding add up to 2 in both states, so that selecting moves nothing.
   option: {
     borderRadius: radii.row,
@@ -34,13 +45,28 @@ export const usePaywallStyles = defineStyles(({colors}) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     columnGap: spacing.xs,
   },
   optionName: {flexShrink: 1},
-  optionPrice: {marginLeft: 'auto'},
+  badge: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 2,
+    borderRadius: radii.chip,
+    backgroundColor: colors.outline,
+  },
+  accentedBadge: {backgroundColor: palette.accent},
+  accentedLabel: {color: palette.ink},
+  borderBadge: {
+    alignSelf: 'flex-end',
+    marginTop: -10,
+    marginBottom: -6,
+    marginRight: spacing.sm,
+  },
   pillPicker: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    justifyContent: 'center',
     margin: spacing.xxs,
     marginTop: 0,
     padding: spacing.xxs,

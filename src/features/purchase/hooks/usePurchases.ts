@@ -19,7 +19,6 @@ export interface Purchases {
   hasUnclaimedPurchase: boolean;
   /** True while unfinished transactions are being sent or await a retry. */
   isSyncing: boolean;
-  restartSync: () => void;
   getStatus: GetProductStatus;
 }
 
@@ -44,7 +43,6 @@ export function usePurchases(): Purchases {
     subscriptionStore: (currentPlan ?? anyPlan)?.store,
     hasUnclaimedPurchase: transactionSync.data?.hasUnclaimedPurchase ?? false,
     isSyncing: transactionSync.fetchStatus !== 'idle',
-    restartSync: () => void transactionSync.refetch(),
     getStatus: productId => getProductStatus(productId, ownership, storeState),
   };
 }

@@ -1,20 +1,40 @@
-import type {FC} from 'react';
+import type {FC, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useIsOnline} from '../../../shared/lib/useIsOnline';
-import {StateMessage} from '../../../shared/ui';
+import {Button, StateMessage} from '../../../shared/ui';
+import {PaywallLayout} from './PaywallLayout';
 
-/** Explains why there are no prices. */
-export const CatalogueFallback: FC = () => {
+interface CatalogueFallbackProps {
+  links: ReactNode;
+  isRetrying: boolean;
+  onRetry: () => void;
+}
+
+export const CatalogueFallback: FC<CatalogueFallbackProps> = ({
+  links,
+  isRetrying,
+  onRetry,
+}) => {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const cause = isOnline ? 'storeUnavailable' : 'offline';
 
   return (
-    <StateMessage
-      illustration={isOnline ? 'error' : 'offline'}
-      title={t(`paywall.${cause}.title`)}
-      message={t(`paywall.${cause}.message`)}
-    />
+    <PaywallLayout
+      links={links}
+      action={
+        <Button
+          label={t('common.retry')}
+          isLoading={isRetrying}
+          onPress={onRetry}
+        />
+      }>
+      <StateMessage
+        illustration={isOnline ? 'error' : 'offline'}
+        title={t(`paywall.${cause}.title`)}
+        message={t(`paywall.${cause}.message`)}
+      />
+    </PaywallLayout>
   );
 };

@@ -10,7 +10,7 @@ import {
 } from '../../../features/purchase';
 import type {PaywallOffer} from '../../../shared/routes';
 import {useServices} from '../../../shared/services';
-import {Button, Skeleton, StateMessage} from '../../../shared/ui';
+import {Skeleton, type SkeletonRow} from '../../../shared/ui';
 import {useProductOptions} from '../hooks/useProductOptions';
 import {getOfferText} from '../lib/offers';
 import {CatalogueFallback} from './CatalogueFallback';
@@ -19,11 +19,20 @@ import {OfferHeading} from './OfferHeading';
 import {PaywallLayout} from './PaywallLayout';
 import {PaywallLinks} from './PaywallLinks';
 import {ProductList} from './ProductList';
+import {UnverifiedView} from './UnverifiedView';
 
 interface CatalogueViewProps {
   offer: PaywallOffer;
   restoration: Restoration;
 }
+
+const SKELETON_ROWS: SkeletonRow[] = [
+  {height: 80},
+  {height: 80},
+  {height: 16, width: '40%'},
+  {height: 64},
+  {height: 64},
+];
 
 export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
   const {t} = useTranslation();
@@ -44,33 +53,16 @@ export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
   );
 
   if (checkout.data?.status === 'unverified' && purchases.isSyncing) {
-    return (
-      <PaywallLayout
-        action={
-          <Button label={t('common.retry')} onPress={purchases.restartSync} />
-        }>
-        <StateMessage
-          illustration="mail"
-          title={t('paywall.unverified.title')}
-          message={t('paywall.unverified.message')}
-        />
-      </PaywallLayout>
-    );
+    return <UnverifiedView />;
   }
 
   if (!isLoading && options.groups.length === 0) {
     return (
-      <PaywallLayout
+      <CatalogueFallback
         links={links}
-        action={
-          <Button
-            label={t('common.retry')}
-            isLoading={productsQuery.isFetching}
-            onPress={() => void productsQuery.refetch()}
-          />
-        }>
-        <CatalogueFallback />
-      </PaywallLayout>
+        isRetrying={productsQuery.isFetching}
+        onRetry={() => void productsQuery.refetch()}
+      />
     );
   }
 
@@ -99,15 +91,7 @@ export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
         />
       )}
       {isLoading ? (
-        <Skeleton
-          rows={[
-            {height: 80},
-            {height: 80},
-            {height: 16, width: '40%'},
-            {height: 64},
-            {height: 64},
-          ]}
-        />
+        <Skeleton rows={SKELETON_ROWS} />
       ) : (
         <ProductList {...options} isDisabled={checkout.isPending} />
       )}

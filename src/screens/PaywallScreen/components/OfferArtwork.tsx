@@ -1,8 +1,11 @@
-import type {FC, ReactElement} from 'react';
+import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 
+import {BookCover} from '../../../entities/book';
+import {ToyCapsule} from '../../../entities/capsule';
 import {PillEmblem} from '../../../entities/pill';
+import {RainbowArcs} from '../../../entities/rainbow';
 import type {PaywallOffer} from '../../../shared/routes';
 import {Logo, palette, useTheme} from '../../../shared/ui';
 import {usePaywallStyles} from '../styles';
@@ -24,18 +27,30 @@ const STARS = [
   {x: 206, y: 50, scale: 0.9, isAccented: true},
 ];
 
-function renderSubject(offer: PaywallOffer, size: number): ReactElement {
+const OfferSubject: FC<{offer: PaywallOffer; size: number}> = ({
+  offer,
+  size,
+}) => {
+  const styles = usePaywallStyles();
+
   switch (offer.kind) {
     case 'pill':
-    case 'chapter':
       return <PillEmblem pillId={offer.pillId} size={size} />;
-    case 'capsule':
-    case 'rainbow':
+    case 'chapter':
     case 'book':
+      return <BookCover height={size * 0.9} />;
+    case 'capsule':
+      return (
+        <View style={styles.capsuleDisc}>
+          <ToyCapsule size={size} />
+        </View>
+      );
+    case 'rainbow':
+      return <RainbowArcs size={size * 1.45} />;
     case 'allAccess':
       return <Logo width={size * 1.6} />;
   }
-}
+};
 
 export const OfferArtwork: FC<OfferArtworkProps> = ({offer, heightRatio}) => {
   const {colors} = useTheme();
@@ -43,9 +58,8 @@ export const OfferArtwork: FC<OfferArtworkProps> = ({offer, heightRatio}) => {
   const height = Math.round(useWindowDimensions().height * heightRatio);
 
   return (
-    <View style={[styles.artwork, {width: height * 2.2, height}]}>
+    <View aria-hidden style={[styles.artwork, {width: height * 2.2, height}]}>
       <Svg
-        aria-hidden
         width="100%"
         height="100%"
         viewBox="0 0 220 100"
@@ -59,7 +73,7 @@ export const OfferArtwork: FC<OfferArtworkProps> = ({offer, heightRatio}) => {
           />
         ))}
       </Svg>
-      {renderSubject(offer, height)}
+      <OfferSubject offer={offer} size={height} />
     </View>
   );
 };

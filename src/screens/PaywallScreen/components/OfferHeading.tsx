@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 
 import type {PaywallOffer} from '../../../shared/routes';
 import {Text} from '../../../shared/ui';
@@ -13,6 +13,8 @@ interface OfferHeadingProps {
   artworkHeightRatio?: number;
 }
 
+const MIN_WIDTH_FOR_DISPLAY_TEXT = 360;
+
 export const OfferHeading: FC<OfferHeadingProps> = ({
   offer,
   title,
@@ -20,14 +22,18 @@ export const OfferHeading: FC<OfferHeadingProps> = ({
   artworkHeightRatio = 0.095,
 }) => {
   const styles = usePaywallStyles();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_DISPLAY_TEXT;
 
   return (
     <View style={styles.heading}>
       <OfferArtwork offer={offer} heightRatio={artworkHeightRatio} />
-      <Text role="heading" variant="display" isCentered>
+      <Text role="heading" variant={isNarrow ? 'title' : 'display'} isCentered>
         {title}
       </Text>
-      <Text color="secondaryText" isCentered>
+      <Text
+        variant={isNarrow ? 'small' : 'body'}
+        color="secondaryText"
+        isCentered>
         {message}
       </Text>
     </View>

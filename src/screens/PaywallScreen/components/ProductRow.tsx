@@ -5,12 +5,12 @@ import {
   getProductName,
   isPlan,
   isPurchasable,
-  ProductBadge,
 } from '../../../features/purchase';
 import {i18n} from '../../../shared/config';
 import {Icon, ScalePressable, Text, useTheme} from '../../../shared/ui';
 import type {ProductOption} from '../hooks/useProductOptions';
 import {usePaywallStyles} from '../styles';
+import {ProductBadge} from './ProductBadge';
 
 interface ProductRowProps extends PropsWithChildren {
   option: ProductOption;
@@ -45,6 +45,9 @@ export const ProductRow: FC<ProductRowProps> = ({
   const name = getProductName(productId);
   const badgeLabel = getBadgeLabel(option);
   const isForSale = isPurchasable(status);
+  const badge = badgeLabel !== undefined && (
+    <ProductBadge label={badgeLabel} isAccented={isForSale} />
+  );
   const selectionIcon = isSelected ? 'check-circle' : 'circle-outline';
 
   return (
@@ -54,6 +57,11 @@ export const ProductRow: FC<ProductRowProps> = ({
         isSelected && styles.selectedOption,
         !isForSale && styles.ownedOption,
       ]}>
+      {isForSale && badge && (
+        <View aria-hidden style={styles.borderBadge}>
+          {badge}
+        </View>
+      )}
       <ScalePressable
         role="radio"
         aria-label={[name, isForSale && displayPrice, badgeLabel, description]
@@ -73,14 +81,7 @@ export const ProductRow: FC<ProductRowProps> = ({
             <Text variant="label" style={styles.optionName}>
               {name}
             </Text>
-            {badgeLabel !== undefined && (
-              <ProductBadge label={badgeLabel} isAccented={isForSale} />
-            )}
-            {isForSale && (
-              <Text variant="subtitle" style={styles.optionPrice}>
-                {displayPrice}
-              </Text>
-            )}
+            {isForSale ? <Text variant="subtitle">{displayPrice}</Text> : badge}
           </View>
           <Text
             variant="small"

@@ -64,6 +64,7 @@ export function describeProduct(
     const monthlyPrice = new Intl.NumberFormat(undefined, {
       style: 'currency',
       currency: currencyCode,
+      currencyDisplay: 'narrowSymbol',
     }).format(priceAmount / MONTHS_PER_YEAR);
     return i18n.t('paywall.plans.yearly.description', {monthlyPrice});
   }

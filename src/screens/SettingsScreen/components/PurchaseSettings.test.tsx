@@ -58,21 +58,19 @@ it('marks a pending purchase', async () => {
 
   await launchAtSettings(device);
 
-  expect(screen.getByText('Pending')).toBeVisible();
+  expect(screen.getByText('Pending with your store')).toBeVisible();
 });
 
 it('points to Restore for a purchase without an account token', async () => {
   const device = createTestDevice();
-  jest
-    .spyOn(device.services.billing, 'listTransactions')
-    .mockResolvedValue([
-      {
-        transactionId: '1',
-        receipt: 'receipt',
-        accountToken: null,
-        isFinished: false,
-      },
-    ]);
+  jest.spyOn(device.services.billing, 'listTransactions').mockResolvedValue([
+    {
+      transactionId: '1',
+      receipt: 'receipt',
+      accountToken: null,
+      isFinished: false,
+    },
+  ]);
 
   await launchAtSettings(device);
 

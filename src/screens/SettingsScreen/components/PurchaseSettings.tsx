@@ -3,12 +3,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useAccess} from '../../../entities/entitlement';
-import {
-  getProductName,
-  isPlan,
-  ProductBadge,
-  usePurchases,
-} from '../../../features/purchase';
+import {getProductName, isPlan, usePurchases} from '../../../features/purchase';
 import type {Entitlement} from '../../../shared/api';
 import {i18n} from '../../../shared/config';
 import {useRootNavigation} from '../../../shared/routes';
@@ -85,9 +80,6 @@ export const PurchaseSettings: FC = () => {
             icon="timer-sand"
             label={getProductName(productId)}
             description={t('paywall.settings.pending')}
-            control={
-              <ProductBadge label={t('paywall.statuses.pending')} isAccented />
-            }
           />
         ),
       )}

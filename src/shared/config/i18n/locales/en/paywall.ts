@@ -5,7 +5,7 @@ export const paywall = {
       message:
         'Two more sets to play, and a full guide written from your own answers.',
       successTitle: '{{pill}} is open',
-      successMessage: 'All three sets and their full guides are yours.',
+      successMessage: 'There’s more of you to meet here.',
     },
     chapter: {
       title: 'Read your {{pill}} chapter',
@@ -48,7 +48,7 @@ export const paywall = {
       'Every set and guide, your book, a daily capsule and the whole Rainbow are open.',
   },
   groups: {
-    plans: 'Or open everything',
+    plans: 'Or every pill and your book',
     oneTime: 'Or pay once',
     included: 'Part of your plan',
   },
@@ -103,8 +103,7 @@ export const paywall = {
     cancelled: 'Purchase cancelled. You haven’t been charged.',
     notGranted:
       'Your store didn’t confirm that purchase, so nothing was unlocked.',
-    pending:
-      'Your store is waiting for approval or payment. It unlocks as soon as that’s done.',
+    pending: 'Your store is waiting for approval or payment. Then it unlocks.',
     unverified:
       'We couldn’t confirm that purchase. If you were charged, use Restore purchases.',
     unclaimed: 'A purchase is waiting. Restore it to add it to this account.',
@@ -130,12 +129,13 @@ export const paywall = {
     title: 'Your purchase is safe',
     message:
       'Your store has it, but we couldn’t confirm it yet. We’ll keep trying, even if you leave this page. There’s no need to pay again.',
+    dismiss: 'Got it',
   },
   success: {
     benefits: {
       allPills: 'Every set and guide in all eight pills',
       pills: 'Every set and guide in {{pills}}',
-      book: 'Your book, to read or listen to',
+      book: 'Your book, with audio',
       capsule: 'A capsule every day',
       rainbow: 'All three Rainbow parts',
     },
@@ -170,7 +170,7 @@ export const paywall = {
         'Result cards, three capsules a week and one Rainbow part a day',
     },
     owned: 'Yours to keep',
-    pending: 'Waiting for your store',
+    pending: 'Pending with your store',
     planActive: 'Everything is open',
     planPaidUntil: 'Paid until {{date}}',
     planGrace:
