@@ -2,11 +2,11 @@ steady:
   titles:
     curious: The Patient Navigator
     bold: The Unswerving Course
-    tender: The Lantern in the Window
+    tender: The Devoted Traveller
     playful: The Whistling Wayfarer
     reflective: The Taker of Long Views
-    independent: The Pole Star
-    generous: The Planter of Oaks
+    independent: The Long-Distance Soul
+    generous: The Maker of Lasting Things
   firstSentences:
     - You can cross a desert on one good reason.
     - You expect a life to add up, and you do a little of the adding every day.
@@ -17,13 +17,13 @@ steady:
     - Your pace at the top is the one you had at the bottom.
 curious:
   titles:
-    steady: The Lifelong Stargazer
+    steady: The Lifelong Seeker
     bold: The Door Finder
     tender: The Student of Lives
     playful: The Scenic Route
     reflective: The Asker of Big Questions
     independent: The Horizon Hunter
-    generous: The Bringer of Wonders
+    generous: The Sharer of Wonders
   firstSentences:
     - You steer by whatever you have not seen the other side of.
     - One lifetime strikes you as a stingy allowance for a universe this size.
@@ -54,9 +54,9 @@ tender:
     steady: The Ember Carrier
     curious: The Finder of Small Glories
     bold: The Heart That Sets Out
-    playful: The Moonlit Softie
-    reflective: The Evening Star
-    independent: The Wayside Wildflower
+    playful: The Bringer of Small Joys
+    reflective: The Treasurer of Moments
+    independent: The Heart-Led Wanderer
     generous: The Kindly Light
   firstSentences:
     - Ask where your life is heading and you answer with names.
@@ -70,7 +70,7 @@ playful:
   titles:
     steady: The Everyday Holiday
     curious: The Delighted Wanderer
-    bold: The Shooting Star
+    bold: The Seizer of Days
     tender: The Silver Lining
     reflective: The Cosmic Comedian
     independent: The Happy Nomad
@@ -86,12 +86,12 @@ playful:
 reflective:
   titles:
     steady: The Reader of Skies
-    curious: The Midnight Philosopher
+    curious: The Wayside Philosopher
     bold: The Turning Point
     tender: The Long Echo
     playful: The Twinkling Sage
     independent: The Far-Sighted Soul
-    generous: The Cairn Builder
+    generous: The Leaver of Signposts
   firstSentences:
     - You find your direction by studying your own footprints.
     - You live things twice, and the second time is when they make sense.
@@ -103,11 +103,11 @@ reflective:
 independent:
   titles:
     steady: The True North
-    curious: The Wandering Star
+    curious: The Free-Roaming Seeker
     bold: The Unbeaten Path
-    tender: The Distant Campfire
-    playful: The Eccentric Orbit
-    reflective: The One Clear Note
+    tender: The Soft-Hearted Rover
+    playful: The Happy Exception
+    reflective: The Self-Steered Life
     generous: The Kind Stranger
   firstSentences:
     - You can wave off a whole caravan and feel perfectly well directed.
