@@ -45,7 +45,7 @@ function buildHistoryQuery({
       )) as attempts,
       to_json(array(
         select template_id from ${tableName}
-        where user_id = $1 and date between $2 and $3
+        where user_id = $1 and date between $4 and $2
         order by date desc
       )) as "recentTemplateIds"`;
 }
