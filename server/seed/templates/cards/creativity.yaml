@@ -12,7 +12,7 @@ steady:
     - You are the beat that lets everyone else go wandering.
     - You have the rare habit of getting to the last page.
   secondSentences:
-    - Inspiration is welcome to join you, but you start without it.
+    - Even the bit behind the radiator gets a second coat.
     - Your best improvising has years of practice underneath.
     - The dull middle of a thing has never yet seen you off.
 curious:
@@ -31,7 +31,7 @@ curious:
   secondSentences:
     - Your best ideas begin life as a test patch.
     - You pick up influences the way a hull picks up barnacles.
-    - A failed attempt is, to you, a very readable result.
+    - When a scene flops, you are first backstage to find out why.
 bold:
   titles:
     steady: The Monument Maker
@@ -40,7 +40,7 @@ bold:
     playful: The Showstopper
     reflective: The Master Stroke
     independent: The Avant-Garde
-    generous: The Bringer of Spectacles
+    generous: The Grand Impresario
   firstSentences:
     - A blank page has about four seconds’ peace once you walk in.
     - You come in loudly, and the rest of the band finds its courage.
@@ -48,7 +48,7 @@ bold:
   secondSentences:
     - You use the best paint first.
     - If you hit a wrong note, the back row gets to enjoy it too.
-    - When it is time to cut, your hand does not shake.
+    - When it is time to cut, you use the big scissors.
 tender:
   titles:
     steady: The Labour of Love
@@ -97,7 +97,7 @@ reflective:
     - You hear the shape of the whole piece while others are learning their parts.
     - You find out what a thing is about, then remove whatever is not.
   secondSentences:
-    - Your ideas arrive slowly, with the paint already dry.
+    - You know when to stand well back and squint.
     - Some of your finest contributions are rests.
     - Your second draft knows things that the first only suspected.
 independent:
@@ -116,7 +116,7 @@ independent:
   secondSentences:
     - Your taste was not issued to you by anybody.
     - You join in best when you have a line of your own.
-    - You would put the play on for an empty attic.
+    - The last word on the ending is always yours.
 generous:
   titles:
     steady: The Artist in Residence

@@ -8,19 +8,19 @@ sets:
         question: Which of your methods began as a guess that you have never gone back to?
       curious:
         strength: Ideas seem to reach you through the stuff itself. An unfamiliar vegetable, an offcut or a button on the screen that you have never pressed is enough to set you going. You rarely face a truly blank page, because within a minute you are wondering what this particular page would do if it got wet.
-        blindSpot: Gathering materials can be so absorbing that it passes for having started. You may own the special glue, the right flour and a dozen saved demonstrations for something that does not yet exist. Each new supply suggests another possibility, and the first one slides further down the drawer.
+        blindSpot: Gathering materials can be so absorbing that it passes for having started. You may own the special glue, the right flour and a dozen saved videos for something that does not yet exist. Each new supply suggests another possibility, and the first one slides further down the drawer.
         tryThisMonth: One evening you might pick three things that are already in the house and allow yourself nothing else, including looking anything up. Make a supper, a card or a shelf arrangement out of those alone. When the urge comes to fetch a fourth, ask the three what else they can do.
         question: What is in your cupboard now that you brought home for an experiment?
       bold:
         strength: The first mark, which frightens most people, may be your favourite. You put a stripe of the new colour across the middle of the wall, or drag the bed to the window to see. After that there is something real to argue with, and an idea that might have stayed a remark is under way.
         blindSpot: Starting at full size uses things up. By the time you discover what the idea really wanted to be, the good paper, the free weekend and some of your appetite may have gone on the first version. A subtler second thought can find nothing left to be made from.
-        tryThisMonth: When the next big notion strikes, you might make it the size of a matchbox first. Give it five minutes and all your usual swagger, then do two more, each different. If the original still wins, go ahead at full scale. Do not be too surprised if number three is the one.
+        tryThisMonth: When the next big notion strikes, you might make it the size of a matchbox first. Give it five minutes and all your usual swagger, then do two more, each different. If the original still wins, go ahead at full scale. Number three, however, has a way of stealing the show.
         question: Which of your grand beginnings would you most enjoy having another go at?
       tender:
         strength: What starts you off is probably a pang. The light in a kitchen you once knew, or the way somebody said goodbye, stays with you until it has to be put somewhere. So even your soups and playlists are about something, and people sense that without being able to say what it is.
         blindSpot: An idea that comes from so far in can seem too precious to attempt. Getting it wrong would feel like letting down the memory itself. You may therefore make any number of things you care about moderately, while the one that matters stays wrapped in tissue.
         tryThisMonth: Perhaps choose one corner of a memory and make only that. It might be the colour of a particular door, matched from old magazines, or the toast as somebody used to cut it. A fragment cannot be expected to do justice to anything, which may leave your hands free to enjoy it.
-        question: If you could get back one colour from your past, where would it be from?
+        question: If you could get back one colour from your past, which would you choose?
       playful:
         strength: You tend to get started by not officially starting. You are only fiddling with the foil, or seeing how the notice would sound as a sea shanty, and then it is dark outside and something exists. Since nothing was at stake, the fear that guards most beginnings never hears you go past.
         blindSpot: The moment one of your doodles shows promise, it is in danger. Somebody says that you could really do something with it, a proper notebook is obtained, and the life drains out. You may have dropped several of your best ideas for the offence of becoming important.
@@ -28,7 +28,7 @@ sets:
         question: What did you make by accident that you would secretly like to make on purpose?
       reflective:
         strength: Much of your beginning seems to be done by looking. You live with the empty corner through several kinds of daylight before deciding what it lacks, and so your first move is often most people’s fifth. Onlookers who thought that nothing was happening are surprised at how little you then have to undo.
-        blindSpot: An idea can get so finished in your head that the real materials come as an insult. Actual paint streaks, and actual words sit there looking ordinary. You might stop ten minutes in, taking for failure what is only the usual look of ten minutes in.
+        blindSpot: An idea can get so finished in your head that the real materials come as an insult. The paint goes on streaky and the words sit there looking ordinary. You might stop ten minutes in, taking for failure what is only the usual look of ten minutes in.
         tryThisMonth: You could try doing some of your looking with a pencil moving. Take the idea that you have been carrying longest and make a rough version on an envelope, then prop it where you eat breakfast. You still get to contemplate it for a week, and this time it can answer back.
         question: Which thing have you made so often in your head that it feels almost used?
       independent:
@@ -37,7 +37,7 @@ sets:
         tryThisMonth: As a sort of holiday, you might copy something exactly. Follow one recipe, pattern or folded paper frog to the letter, and jot down each place where you itch to depart from it. The list could turn out to be the clearest description of your own style that you have ever seen.
         question: What have you made simply because nobody else was ever going to get it right?
       generous:
-        strength: Tell you who it is for and the ideas apparently start by themselves. A neighbour’s birthday or a child’s need to be a lobster by Friday brings out resources you never knew were there. The person supplies the colours, the size and the deadline, and you are spared the misery of unlimited choice.
+        strength: Once you know who it is for, the ideas apparently start by themselves. A neighbour’s birthday or a child’s need to be a lobster by Friday brings out resources you never knew were there. The person supplies the colours, the size and the deadline, and you are spared the misery of unlimited choice.
         blindSpot: With no occasion in view, you may conclude that you have no ideas. A free afternoon and good materials can make you oddly shifty, until you think of someone who could do with something. Whatever you would make for no reason has had very few chances to speak.
         tryThisMonth: You might put in a request to yourself, in writing, as though from a neighbour whom you like. Say what this person would love, which colours they cannot stand and when they need it by. Then fill the order with your normal care, and resist finding it a more deserving home afterwards.
         question: What would you paint first if the whole town were away for the week?
@@ -104,7 +104,7 @@ sets:
         strength: You tend to revise the way a good gardener prunes, with a feeling for what the thing is trying to do. If it leans away from your plan, you let it. The wobble that a stricter maker would correct gets left in, and it frequently turns out to be the place where people fall for it.
         blindSpot: A remark about something you made may go in as a remark about you. Nine people are delighted, one finds it a little long, and it is the tenth whom you can quote years later. Some things perhaps stay unfinished because nobody can review them there.
         tryThisMonth: Before you next show anything, you might write down the one part that you love and would keep whatever anyone said. Put the note in your pocket. Then ask a single narrow question, such as whether the ending is clear, so that the answer has somewhere to land other than on you.
-        question: Whose passing comment are you still making things around, and would they even remember it?
+        question: Whose passing comment are you still steering around, and would they even remember it?
       playful:
         strength: Being stuck rarely holds you for long, because you are willing to cheat. The cracked cake becomes a trifle, the stain gets a pocket sewn over it and the speech with no ending turns into a quiz. What began as a way out is quite often better than the thing you were supposed to be making.
         blindSpot: A twist can get you out of an ending that you were close to earning. Just as the thing starts to ask for something heartfelt or laborious, down comes a comic curtain. Everybody claps, and only you know that there was another act in it.
@@ -121,7 +121,7 @@ sets:
         tryThisMonth: Perhaps let one finished thing out without going along to hear the reaction. Leave it on a shared table, hang it in the hall or send it with “no reply needed”. Your own verdict stays the official one. You would merely be finding out what the thing gets up to by itself.
         question: Which drawer holds your best work, and how long has it been shut?
       generous:
-        strength: You get things finished, it seems, because somebody is expecting them. The costume is wanted on Saturday, so on Saturday it has sleeves. This keeps you clear of endless polishing, and lets you part with the result gladly. You can take a complaint well too, as news about what the person would like better.
+        strength: You get things finished, it seems, because somebody is expecting them. The costume is wanted on Saturday, so on Saturday it has sleeves. This keeps you clear of endless polishing, and lets you part with the result gladly. Seeing it walk off down the road on somebody else is your idea of an ending.
         blindSpot: If every comment is a request, then you have a great many alterations to do. You take out the pepper for one person and the sad verse for another, until nobody could object to what is left. The bit that you liked yourself is often first to go.
         tryThisMonth: When the next suggestion comes, you could thank its author warmly and change nothing for a week. Use the time to notice whether you agree. Keeping one strong flavour in, against advice, can be a present as well, meant for whichever guest has been waiting years for somebody to use enough pepper.
         question: What did you take out to please someone, and do you miss it?
