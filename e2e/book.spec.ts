@@ -1,6 +1,6 @@
 import type {Page} from '@playwright/test';
 
-import type {Book} from '../src/shared/api/generated';
+import type {Book, ChapterBody} from '../src/shared/api/generated';
 import {
   getCurrentPage,
   openBook,
@@ -95,6 +95,9 @@ test('tapping through a chapter shows each word once and unclipped', async ({
 }) => {
   await account.setEntitlement({kind: 'allAccess'});
   const {chapters} = (await account.api.get<Book>('/book')).data;
+  const {body} = (
+    await account.api.get<ChapterBody>(`/book/chapters/${chapters[0].id}`)
+  ).data;
   await signIn();
   await openBook(page);
   await openChapter(page, 1);
@@ -113,7 +116,7 @@ test('tapping through a chapter shows each word once and unclipped', async ({
     words.push(...(await listVisibleWords(page)));
   }
 
-  expect(words).toEqual(chapters[0].body!.match(/\p{L}+/gu));
+  expect(words).toEqual(body.match(/\p{L}+/gu));
 });
 
 test('the summary card is free and shares at 1080×1920', async ({

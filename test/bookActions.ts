@@ -1,7 +1,8 @@
 import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions, StyleSheet} from 'react-native';
 
-import type {AccessGrant, Book} from '../src/shared/api';
+import type {LoadedBook} from '../src/entities/book';
+import type {AccessGrant} from '../src/shared/api';
 import {createTestDevice} from './createTestDevice';
 import {createBook} from './fixtures/book';
 import {createAccess, createPillProgress} from './fixtures/home';
@@ -14,7 +15,7 @@ const FULL_GRANT: Partial<AccessGrant> = {
 
 /** Launches to Home. The server answers with `bookServer.book`. */
 export async function launchWithBook(
-  book: Book = createBook(),
+  book: LoadedBook = createBook(),
   grant = FULL_GRANT,
 ) {
   const device = createTestDevice({
@@ -25,6 +26,12 @@ export async function launchWithBook(
   Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1}});
   const bookServer = {book};
   device.server.onGet('/book').reply(() => [200, bookServer.book]);
+  device.server
+    .onGet(/^\/book\/chapters/)
+    .reply(({url}) => [
+      200,
+      bookServer.book.chapters.find(({id}) => url?.endsWith(id)),
+    ]);
   device.server.onPut('/book/reading-state').reply(204);
   await device.launchSignedIn();
   await advanceTime();

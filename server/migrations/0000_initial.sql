@@ -79,6 +79,7 @@ CREATE TABLE "chapters" (
 	"title" text NOT NULL,
 	"image_key" text NOT NULL,
 	"body" text,
+	"word_count" integer,
 	"audio_url" text,
 	"source" text,
 	"generated_at" timestamp with time zone,

@@ -71,6 +71,16 @@ it('opens offline without having been opened before', async () => {
   expect(screen.getByText('The Lamp Left On')).toBeVisible();
 });
 
+it('downloads each chapter once', async () => {
+  const {device} = await launchWithBook();
+
+  await device.restart();
+  await advanceTime();
+
+  expect(device.getRequestBodies('GET', '/book')).toHaveLength(2);
+  expect(device.getRequestBodies('GET', /chapters/)).toHaveLength(2);
+});
+
 describe('locks', () => {
   it('leads from a locked book to the Paywall', async () => {
     await launchWithBook(createBook(), {});

@@ -27,7 +27,12 @@ export const ReaderScreen: FC<RouteProps<'Reader'>> = ({route: {params}}) => {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!hasBook) {
-    return <PaywallRedirect offer={{kind: 'book'}} />;
+    return (
+      <PaywallRedirect
+        offer={{kind: 'book'}}
+        destination={{name: 'Reader', params}}
+      />
+    );
   }
   if (!bookQuery.data) {
     return (

@@ -1,7 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 import type {EntitlementSetting} from '../../../dev/entitlements.ts';
-import {createSignedInUser, submitQuiz} from '../../../test/support/index.ts';
+import {
+  createSignedInUser,
+  submitQuiz,
+  type TestClient,
+} from '../../../test/support/index.ts';
 
 const BOOK = {kind: 'book'} as const;
 const LOVE = {kind: 'pill', pillId: 'love'} as const;
@@ -15,7 +19,23 @@ async function openBook(...entitlements: EntitlementSetting[]) {
   return {...player, book: (await player.client.get('/book')).body};
 }
 
+async function getFirstChapter(client: TestClient) {
+  const [{id}] = (await client.get('/book')).body.chapters;
+  return client.get(`/book/chapters/${id}`);
+}
+
 describe('text', () => {
+  it.each([BOOK, LOVE])(
+    'refuses a stored body after a refund of the $kind',
+    async entitlement => {
+      const {client, setEntitlement} = await openBook(BOOK, LOVE);
+
+      await setEntitlement({...entitlement, state: 'revoked'});
+
+      expect((await getFirstChapter(client)).status).toBe(403);
+    },
+  );
+
   it.each([
     ['no purchase', [], ['locked', 'locked']],
     ['a pill', [LOVE], ['locked', 'locked']],
@@ -38,7 +58,7 @@ describe('text', () => {
 
     expect(book).toMatchObject({
       introduction: null,
-      chapters: [{title: null, body: null, audioUrl: null}, {title: null}],
+      chapters: [{title: null, wordCount: null, audioUrl: null}, {title: null}],
     });
   });
 
@@ -47,8 +67,8 @@ describe('text', () => {
 
     expect(book.introduction.body).toMatch(/^Opening 2/);
     expect(book.chapters).toMatchObject([
-      {title: 'Chapter love steady', body: null, audioUrl: null},
-      {title: 'Chapter career steady', body: null, audioUrl: null},
+      {title: 'Chapter love steady', wordCount: null, audioUrl: null},
+      {title: 'Chapter career steady', wordCount: null, audioUrl: null},
     ]);
   });
 
@@ -57,7 +77,7 @@ describe('text', () => {
 
     await setEntitlement(LOVE);
 
-    expect((await client.get('/book')).body.chapters[0].body).toMatch(
+    expect((await getFirstChapter(client)).body.body).toMatch(
       /^Opening love steady/,
     );
   });
@@ -71,7 +91,7 @@ describe('text', () => {
 
       expect((await client.get('/book')).body.chapters[0]).toMatchObject({
         status: 'locked',
-        body: null,
+        wordCount: null,
         audioUrl: null,
       });
     },
@@ -89,12 +109,18 @@ describe('text', () => {
   });
 });
 
-describe.each(['rewrite', 'retry', 'template-result'])('POST %s', action => {
+describe.each([
+  ['GET', ''],
+  ['POST', '/rewrite'],
+  ['POST', '/retry'],
+  ['POST', '/template-result'],
+])('%s /book/chapters/{id}%s', (method, suffix) => {
   it('returns 403 for a locked chapter', async () => {
     const {book, client} = await openBook(BOOK);
 
-    const response = await client.post(
-      `/book/chapters/${book.chapters[0].id}/${action}`,
+    const response = await client.sendRequest(
+      method,
+      `/book/chapters/${book.chapters[0].id}${suffix}`,
     );
 
     expect(response.status).toBe(403);
@@ -104,8 +130,9 @@ describe.each(['rewrite', 'retry', 'template-result'])('POST %s', action => {
     const {book, signInUser} = await openBook(ALL_ACCESS);
     const {client} = await signInUser({entitlements: [ALL_ACCESS]});
 
-    const response = await client.post(
-      `/book/chapters/${book.chapters[0].id}/${action}`,
+    const response = await client.sendRequest(
+      method,
+      `/book/chapters/${book.chapters[0].id}${suffix}`,
     );
 
     expect(response.status).toBe(404);
@@ -119,7 +146,10 @@ describe('audio', () => {
     await client.get(book.chapters[0].audioUrl);
 
     expect(audioWriter.inputs).toEqual([
-      ['Chapter love steady.', ...book.chapters[0].body.split('\n\n')],
+      [
+        'Chapter love steady.',
+        ...(await getFirstChapter(client)).body.body.split('\n\n'),
+      ],
     ]);
   });
 

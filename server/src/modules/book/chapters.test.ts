@@ -116,8 +116,14 @@ describe('generation', () => {
     const {client} = await createQueuedChapter();
 
     expect(await listChapters(client)).toMatchObject([
-      {status: 'pending', body: null},
+      {status: 'pending', wordCount: null},
     ]);
+  });
+
+  it('returns 404 for the body of a pending chapter', async () => {
+    const {client, path} = await createQueuedChapter();
+
+    expect((await client.get(path)).status).toBe(404);
   });
 
   it('stores the text of the language service', async () => {
@@ -241,12 +247,10 @@ describe('rewrite', () => {
 
     const {body} = await client.post(`${path}/rewrite`);
 
-    expect(body.chapters).toMatchObject([
-      {
-        status: 'pending',
-        body: expect.stringMatching(/^Generated paragraph 1/),
-      },
-    ]);
+    expect(body.chapters).toMatchObject([{status: 'pending'}]);
+    expect((await client.get(path)).body.body).toMatch(
+      /^Generated paragraph 1/,
+    );
   });
 
   it('keeps the old text when it fails', async () => {
@@ -256,9 +260,10 @@ describe('rewrite', () => {
     await client.post(`${path}/rewrite`);
     await runJobs();
 
-    expect(await listChapters(client)).toMatchObject([
-      {status: 'failed', body: expect.stringMatching(/^Generated paragraph 1/)},
-    ]);
+    expect(await listChapters(client)).toMatchObject([{status: 'failed'}]);
+    expect((await client.get(path)).body.body).toMatch(
+      /^Generated paragraph 1/,
+    );
   });
 
   it('uses the newest result of each played set', async () => {

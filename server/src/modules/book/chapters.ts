@@ -17,6 +17,7 @@ import {
   type ResolvedAnswer,
 } from '../../content/index.ts';
 import {requireValue} from '../../content/require-value.ts';
+import {countWords} from '../../content/text.ts';
 import type {Database, QueryExecutor} from '../../db/database.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
@@ -30,6 +31,12 @@ import {chapters, type ChapterRow} from './tables.ts';
 
 /** The columns that follow from the answers, whichever source words the text. */
 type ChapterOutline = Pick<ChapterRow, 'attemptIds' | 'traits' | 'imageKey'>;
+
+/** Identifies a chapter and the text that it had when it was read. */
+export type ChapterVersion = Pick<
+  ChapterRow,
+  'id' | 'pillId' | 'revision' | 'wordCount'
+>;
 
 interface ChapterInput {
   outline: ChapterOutline;
@@ -132,25 +139,33 @@ export async function storeTitlePages(
 }
 
 /** Matches the row of `chapter` unless a text has been stored since it was read. */
-export function hasSameText({id, body, revision}: ChapterRow): SQL | undefined {
+export function hasSameText({
+  id,
+  wordCount,
+  revision,
+}: ChapterVersion): SQL | undefined {
   return and(
     eq(chapters.id, id),
-    body === null ? isNull(chapters.body) : eq(chapters.revision, revision),
+    wordCount === null
+      ? isNull(chapters.body)
+      : eq(chapters.revision, revision),
   );
 }
 
 export async function storeChapterText(
   executor: QueryExecutor,
-  chapter: ChapterRow,
+  chapter: ChapterVersion,
   {outline, text, source, generatedAt}: WrittenChapter,
 ): Promise<void> {
-  const isRewrite = chapter.body !== null;
+  const isRewrite = chapter.wordCount !== null;
+  const body = text.paragraphs.join(PARAGRAPH_SEPARATOR);
   await executor
     .update(chapters)
     .set({
       ...outline,
       title: text.title,
-      body: text.paragraphs.join(PARAGRAPH_SEPARATOR),
+      body,
+      wordCount: countWords(body),
       audioUrl: buildAudioUrl('chapter', chapter.id, getChapterAudioText(text)),
       source,
       generatedAt,

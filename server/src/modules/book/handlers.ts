@@ -3,6 +3,7 @@ import {saveReadingState} from './reading-state.ts';
 import {
   createTemplateChapterRoute,
   getBookRoute,
+  getChapterBodyRoute,
   retryChapterRoute,
   rewriteChapterRoute,
   saveReadingStateRoute,
@@ -10,6 +11,7 @@ import {
 import {
   createTemplateChapter,
   getBook,
+  getChapterBody,
   retryChapter,
   rewriteChapter,
 } from './service.ts';
@@ -19,6 +21,12 @@ export const bookRouter = createRouter();
 bookRouter.openapi(getBookRoute, async context => {
   const {dependencies, userContext} = context.var;
   return context.json(await getBook(dependencies, userContext), 200);
+});
+
+bookRouter.openapi(getChapterBodyRoute, async context => {
+  const {dependencies, userContext} = context.var;
+  const {id} = context.req.valid('param');
+  return context.json(await getChapterBody(dependencies, userContext, id), 200);
 });
 
 bookRouter.openapi(rewriteChapterRoute, async context => {

@@ -1,50 +1,68 @@
 import {and, eq, sql} from 'drizzle-orm';
-import {definePreparedQuery, type Database} from '../../db/database.ts';
+import type {PillId} from '../../content/index.ts';
+import {
+  definePreparedQuery,
+  getSingleRow,
+  type Database,
+} from '../../db/database.ts';
 import {ApiError} from '../../http/errors.ts';
-import {getSetProgress, type SetProgress} from '../attempts/set-progress.ts';
+import {SELECT_NEWEST_ATTEMPTS} from '../attempts/set-progress.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
-import {
-  chapters,
-  readingStates,
-  type ChapterRow,
-  type ReadingStateRow,
-} from './tables.ts';
+import type {ReadingState} from './schemas.ts';
+import {chapters, type ChapterRow} from './tables.ts';
+
+/** A row as PostgreSQL writes it in JSON, where a timestamp is a string with an offset. */
+type JsonRow<Row> = {
+  [Key in keyof Row]: Date extends Row[Key]
+    ? Exclude<Row[Key], Date> | string
+    : Row[Key];
+};
+
+export type ChapterSummary = JsonRow<Omit<ChapterRow, 'userId' | 'body'>>;
 
 export interface BookRows {
   /** In chapter order. */
-  chapterRows: ChapterRow[];
-  readingState: ReadingStateRow | null;
-  results: SetProgress['results'];
+  chapterRows: ChapterSummary[];
+  readingState: ReadingState | null;
+  /** The newest result of each played set. */
+  results: {id: string; pillId: PillId}[];
 }
 
-const selectBook = definePreparedQuery(database =>
-  database
-    .select({chapter: chapters, readingState: readingStates})
-    .from(chapters)
-    .leftJoin(readingStates, eq(readingStates.userId, chapters.userId))
-    .where(eq(chapters.userId, sql.placeholder('userId')))
-    .orderBy(chapters.order)
-    .prepare('select_book'),
-);
+// One row of JSON, because round trips and column parsing dominate this read.
+const SELECT_BOOK = `
+  select
+    (select coalesce(json_agg(chapter order by "order"), '[]') from (
+      select id, pill_id as "pillId", "order", completed_at as "completedAt",
+        attempt_ids as "attemptIds", traits, title, image_key as "imageKey",
+        word_count as "wordCount", audio_url as "audioUrl", source, revision,
+        generated_at as "generatedAt", generation_deadline as "generationDeadline"
+      from chapters where user_id = $1
+    ) as chapter) as "chapterRows",
+    (select to_json(state) from (
+      select chapter_id as "chapterId", revision, position, page,
+        page_count as "pageCount", read_at as "readAt"
+      from reading_states where user_id = $1
+    ) as state) as "readingState",
+    (select coalesce(json_agg(result), '[]') from (
+      select id, "pillId" from (${SELECT_NEWEST_ATTEMPTS}) as attempt
+      where title is not null
+    ) as result) as results`;
 
 export async function getBookRows(
   database: Database,
   userId: string,
 ): Promise<BookRows> {
-  const [rows, {results}] = await Promise.all([
-    selectBook(database).execute({userId}),
-    getSetProgress(database, userId),
-  ]);
-  return {
-    chapterRows: rows.map(row => row.chapter),
-    readingState: rows[0]?.readingState ?? null,
-    results,
-  };
+  const {rows} = await database.$client.query<BookRows>({
+    name: 'select_book',
+    text: SELECT_BOOK,
+    values: [userId],
+  });
+  return getSingleRow(rows);
 }
 
 export function hasNewerResult(
-  {pillId, attemptIds}: ChapterRow,
+  {pillId, attemptIds}: Pick<ChapterRow, 'pillId' | 'attemptIds'>,
   results: BookRows['results'],
 ): boolean {
   return results.some(

@@ -5,12 +5,12 @@ import {
   errorResponses,
   idParamsSchema,
 } from '../../http/contract.ts';
-import {bookSchema, readingStateSchema} from './schemas.ts';
+import {bookSchema, chapterBodySchema, readingStateSchema} from './schemas.ts';
 
 const bookResponses = {
   200: describeJsonResponse(
     bookSchema,
-    'The book, without locked text. Poll while a chapter is pending.',
+    'The book, without its chapters’ bodies. Poll while a chapter is pending.',
   ),
   ...errorResponses,
 };
@@ -21,6 +21,20 @@ export const getBookRoute = createRoute({
   path: '/book',
   description: 'Also starts each readable chapter that has no text yet.',
   responses: bookResponses,
+});
+
+export const getChapterBodyRoute = createRoute({
+  operationId: 'getChapterBody',
+  method: 'get',
+  path: '/book/chapters/{id}',
+  request: {params: idParamsSchema},
+  responses: {
+    200: describeJsonResponse(
+      chapterBodySchema,
+      'The body, which changes only with the chapter’s revision.',
+    ),
+    ...errorResponses,
+  },
 });
 
 export const rewriteChapterRoute = createRoute({

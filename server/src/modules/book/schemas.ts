@@ -23,16 +23,23 @@ const chapterSchema = z
     imageKey: z.string(),
     status: z
       .enum(['locked', ...generationStatusSchema.options])
-      .describe('The body of a pending or failed rewrite is the previous text.')
+      .describe('A pending or failed rewrite keeps the previous body.')
       .openapi('ChapterStatus'),
     isRewriteOffered: z.boolean(),
     revision: z.int().describe('Incremented by each rewrite.'),
-    body: bodySchema.nullable(),
+    wordCount: z
+      .int()
+      .nullable()
+      .describe('Null while the chapter has no readable body.'),
     audioUrl: z.string().nullable(),
     source: z.union([contentSourceSchema, z.null()]),
     generatedAt: timestampSchema.nullable(),
   })
   .openapi('Chapter');
+
+export const chapterBodySchema = z
+  .object({id: z.uuid(), body: bodySchema})
+  .openapi('ChapterBody');
 
 const introductionSchema = z
   .object({body: bodySchema, audioUrl: z.string()})
@@ -69,7 +76,16 @@ export const bookSchema = z
   })
   .openapi('Book');
 
+export const exportedBookSchema = z.object({
+  ...bookSchema.shape,
+  chapters: z.array(
+    z.object({...chapterSchema.shape, body: bodySchema.nullable()}),
+  ),
+});
+
+export type ExportedBook = z.infer<typeof exportedBookSchema>;
 export type Book = z.infer<typeof bookSchema>;
 export type Chapter = z.infer<typeof chapterSchema>;
+export type ChapterBody = z.infer<typeof chapterBodySchema>;
 export type Introduction = z.infer<typeof introductionSchema>;
 export type ReadingState = z.infer<typeof readingStateSchema>;

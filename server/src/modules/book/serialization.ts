@@ -5,7 +5,7 @@ import type {Access} from '../entitlements/schemas.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
 import {getIntroductionAudioText} from './audio-text.ts';
-import {hasNewerResult, type BookRows} from './queries.ts';
+import {hasNewerResult, type BookRows, type ChapterSummary} from './queries.ts';
 import {
   PARAGRAPH_SEPARATOR,
   type Book,
@@ -13,20 +13,23 @@ import {
   type Introduction,
   type ReadingState,
 } from './schemas.ts';
-import type {ChapterRow, ReadingStateRow} from './tables.ts';
+
+function formatUtc(timestamp: string): string {
+  return new Date(timestamp).toISOString();
+}
 
 function getChapterStatus(
-  {body, generationDeadline}: ChapterRow,
+  {wordCount, generationDeadline}: ChapterSummary,
   now: Date,
 ): GenerationStatus {
   if (generationDeadline) {
-    return generationDeadline > now ? 'pending' : 'failed';
+    return new Date(generationDeadline) > now ? 'pending' : 'failed';
   }
-  return body === null ? 'pending' : 'generated';
+  return wordCount === null ? 'pending' : 'generated';
 }
 
 function serializeChapter(
-  row: ChapterRow,
+  row: ChapterSummary,
   results: BookRows['results'],
   access: Access,
   now: Date,
@@ -35,13 +38,13 @@ function serializeChapter(
     id: row.id,
     pillId: row.pillId,
     order: row.order,
-    completedAt: row.completedAt.toISOString(),
+    completedAt: formatUtc(row.completedAt),
     title: access.current.hasBook ? row.title : null,
     imageKey: row.imageKey,
     status: 'locked',
     isRewriteOffered: false,
     revision: row.revision,
-    body: null,
+    wordCount: null,
     audioUrl: null,
     source: null,
     generatedAt: null,
@@ -54,15 +57,15 @@ function serializeChapter(
     ...lockedChapter,
     status,
     isRewriteOffered: status === 'generated' && hasNewerResult(row, results),
-    body: row.body,
+    wordCount: row.wordCount,
     audioUrl: row.audioUrl,
     source: row.source,
-    generatedAt: row.generatedAt?.toISOString() ?? null,
+    generatedAt: row.generatedAt && formatUtc(row.generatedAt),
   };
 }
 
 function serializeIntroduction(
-  chapterRows: ChapterRow[],
+  chapterRows: ChapterSummary[],
   {access, catalog, user}: UserContext,
 ): Introduction | null {
   if (!access.current.hasBook || chapterRows.length === 0) {
@@ -81,19 +84,12 @@ function serializeIntroduction(
 
 /** A position in a text that has since been rewritten moves to that chapter's title page. */
 function serializeReadingState(
-  {chapterId, revision, position, page, pageCount, readAt}: ReadingStateRow,
-  chapterRows: ChapterRow[],
+  storedState: ReadingState,
+  chapterRows: ChapterSummary[],
 ): ReadingState {
-  const state = {
-    chapterId,
-    revision,
-    position,
-    page,
-    pageCount,
-    readAt: readAt.toISOString(),
-  };
-  const chapter = chapterRows.find(row => row.id === chapterId);
-  return chapter && chapter.revision !== revision
+  const state = {...storedState, readAt: formatUtc(storedState.readAt)};
+  const chapter = chapterRows.find(row => row.id === state.chapterId);
+  return chapter && chapter.revision !== state.revision
     ? {...state, revision: chapter.revision, position: 0, page: 0}
     : state;
 }

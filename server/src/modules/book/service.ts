@@ -2,6 +2,7 @@ import {and, isNull, lte, or} from 'drizzle-orm';
 import {PILL_IDS, type PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getJobDeadline} from '../../generation/generation-jobs.ts';
+import {ApiError} from '../../http/errors.ts';
 import {enqueueJob} from '../../jobs/job-queue.ts';
 import {getSetProgress} from '../attempts/set-progress.ts';
 import type {UserContext} from '../users/user-context.ts';
@@ -11,6 +12,7 @@ import {
   loadChapterInput,
   storeChapterText,
   storeTitlePages,
+  type ChapterVersion,
 } from './chapters.ts';
 import {generateChapterJob} from './jobs.ts';
 import {
@@ -19,14 +21,14 @@ import {
   hasNewerResult,
   type BookRows,
 } from './queries.ts';
-import type {Book} from './schemas.ts';
+import type {Book, ChapterBody} from './schemas.ts';
 import {serializeBook} from './serialization.ts';
-import {chapters, type ChapterRow} from './tables.ts';
+import {chapters} from './tables.ts';
 
 async function storeTemplateChapter(
   {clock, database}: Dependencies,
   userContext: UserContext,
-  chapter: ChapterRow,
+  chapter: ChapterVersion,
 ): Promise<void> {
   const {outline, templateText} = await loadChapterInput(
     database,
@@ -45,7 +47,7 @@ async function storeTemplateChapter(
 async function startChapter(
   dependencies: Dependencies,
   userContext: UserContext,
-  chapter: ChapterRow,
+  chapter: ChapterVersion,
 ): Promise<void> {
   const {clock, database, jobQueue} = dependencies;
   const generationDeadline = getJobDeadline(dependencies, userContext.user);
@@ -78,7 +80,7 @@ function needsTitlePage(
 ): boolean {
   const chapter = chapterRows.find(row => row.pillId === pillId);
   return chapter
-    ? chapter.body === null && hasNewerResult(chapter, results)
+    ? chapter.wordCount === null && hasNewerResult(chapter, results)
     : results.some(result => result.pillId === pillId);
 }
 
@@ -104,7 +106,7 @@ export async function getBook(
 
   const unstartedChapters = rows.chapterRows.filter(
     row =>
-      row.body === null &&
+      row.wordCount === null &&
       row.generationDeadline === null &&
       isChapterReadable(access, row.pillId),
   );
@@ -115,6 +117,18 @@ export async function getBook(
     rows = await getBookRows(database, user.id);
   }
   return serializeBook(rows, userContext, clock.getCurrentTime());
+}
+
+export async function getChapterBody(
+  {database}: Dependencies,
+  userContext: UserContext,
+  chapterId: string,
+): Promise<ChapterBody> {
+  const {id, body} = await getReadableChapter(database, userContext, chapterId);
+  if (body === null) {
+    throw new ApiError('not_found', `Chapter ${chapterId} has no body yet.`);
+  }
+  return {id, body};
 }
 
 export async function rewriteChapter(

@@ -27,8 +27,9 @@ export const chapters = pgTable(
     traits: jsonb().$type<TopTraits>().notNull(),
     title: text().notNull(),
     imageKey: text().notNull(),
-    /** Null, like the next three columns, until the chapter has been readable. */
+    /** Null, like the next four columns, until the chapter has been readable. */
     body: text(),
+    wordCount: integer(),
     audioUrl: text(),
     source: text().$type<ContentSource>(),
     generatedAt: timestamp({withTimezone: true}),
@@ -57,4 +58,3 @@ export const readingStates = pgTable('reading_states', {
 });
 
 export type ChapterRow = typeof chapters.$inferSelect;
-export type ReadingStateRow = typeof readingStates.$inferSelect;

@@ -7,6 +7,7 @@ import {
 
 import {useApi, zBook, type ApiClient, type Book} from '../../../shared/api';
 import {GENERATION_POLL_INTERVAL_MS} from '../../../shared/config';
+import {loadChapterBodies, type LoadedBook} from './loadedBook';
 
 const BOOK_QUERY_KEY = ['book'];
 
@@ -14,11 +15,17 @@ const BOOK_QUERY_KEY = ['book'];
 export function getBookQueryOptions(
   api: ApiClient,
   pollIntervalMs: number,
-): UseQueryOptions<Book> {
+): UseQueryOptions<LoadedBook> {
   return {
     queryKey: BOOK_QUERY_KEY,
-    queryFn: ({signal}) =>
-      api.sendRequest({path: '/book', schema: zBook, signal}),
+    queryFn: async ({client, signal}) => {
+      const book = await api.sendRequest({
+        path: '/book',
+        schema: zBook,
+        signal,
+      });
+      return loadChapterBodies(api, book, client.getQueryData(BOOK_QUERY_KEY));
+    },
     refetchInterval: ({state}) =>
       state.data?.chapters.some(({status}) => status === 'pending')
         ? pollIntervalMs
@@ -26,17 +33,23 @@ export function getBookQueryOptions(
   };
 }
 
-export function useBookQuery(): UseQueryResult<Book> {
+export function useBookQuery(): UseQueryResult<LoadedBook> {
   return useQuery(getBookQueryOptions(useApi(), GENERATION_POLL_INTERVAL_MS));
 }
 
 /** Also cancels a request that may still return the previous book. */
 export async function cacheBook(
+  api: ApiClient,
   queryClient: QueryClient,
   book: Book,
 ): Promise<void> {
+  const loadedBook = await loadChapterBodies(
+    api,
+    book,
+    queryClient.getQueryData(BOOK_QUERY_KEY),
+  );
   await queryClient.cancelQueries({queryKey: BOOK_QUERY_KEY});
-  queryClient.setQueryData(BOOK_QUERY_KEY, book);
+  queryClient.setQueryData(BOOK_QUERY_KEY, loadedBook);
 }
 
 export function refreshBook(queryClient: QueryClient): Promise<void> {

@@ -1,10 +1,6 @@
-import type {
-  AccessGrant,
-  Book,
-  Chapter,
-  ChapterStatus,
-} from '../../../shared/api';
+import type {AccessGrant, Chapter, ChapterStatus} from '../../../shared/api';
 import {i18n} from '../../../shared/config';
+import type {LoadedBook} from './loadedBook';
 
 export const INTRODUCTION_ID = 'introduction';
 
@@ -35,7 +31,7 @@ function applyAccess(section: BookSection, isReadable: boolean): BookSection {
 }
 
 export function listSections(
-  {introduction, chapters}: Book,
+  {introduction, chapters}: LoadedBook,
   {hasBook, unlockedPillIds}: AccessGrant,
 ): BookSection[] {
   const introductionSection: BookSection = {

@@ -11,5 +11,5 @@ export const sendChapterRewrite: WriteSender = async (
     path: `/book/chapters/${resourceId}/rewrite`,
     schema: zBook,
   });
-  await cacheBook(queryClient, book);
+  await cacheBook(api, queryClient, book);
 };

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {cacheBook, type BookSection} from '../../../entities/book';
+import {refreshBook, type BookSection} from '../../../entities/book';
 import {zBook} from '../../../shared/api';
 import {GenerationProgress} from '../../generation-progress';
 
@@ -20,7 +20,7 @@ export const ChapterProgress: FC<ChapterProgressProps> = ({section}) => {
       hasFailed={section.status === 'failed'}
       resourcePath={`/book/chapters/${section.id}`}
       resultSchema={zBook}
-      onResult={book => void cacheBook(queryClient, book)}
+      onResult={() => void refreshBook(queryClient)}
     />
   );
 };

@@ -8,6 +8,7 @@ import {
   SectionTheme,
   useBookSections,
   type BookSection,
+  type LoadedBook,
 } from '../../../entities/book';
 import {useAccess} from '../../../entities/entitlement';
 import {
@@ -15,7 +16,6 @@ import {
   selectSectionState,
   useReadingState,
 } from '../../../features/reading-position';
-import type {Book} from '../../../shared/api';
 import {useIsOnline} from '../../../shared/lib/useIsOnline';
 import {useRootNavigation} from '../../../shared/routes';
 import {
@@ -30,7 +30,7 @@ import {useBookStyles} from '../styles';
 import {SectionRow} from './SectionRow';
 
 interface TableOfContentsProps {
-  book: Book;
+  book: LoadedBook;
 }
 
 export const TableOfContents: FC<TableOfContentsProps> = ({book}) => {

@@ -7,9 +7,8 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
-import {useBookSections} from '../../../entities/book';
+import {useBookSections, type LoadedBook} from '../../../entities/book';
 import {ListenControl} from '../../../features/audio-playback';
-import type {Book} from '../../../shared/api';
 import {IconButton, ScreenHeader, spacing, useTheme} from '../../../shared/ui';
 import {useBookLocation} from '../hooks/useBookLocation';
 import {useNarration} from '../hooks/useNarration';
@@ -18,7 +17,7 @@ import {useReaderStyles} from '../styles';
 import {PaginatedBook} from './PaginatedBook';
 
 interface ReaderProps {
-  book: Book;
+  book: LoadedBook;
   initialSectionId: string;
   shouldListen: boolean;
   fontSize: number;
