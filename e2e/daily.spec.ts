@@ -33,7 +33,7 @@ test('acceptance 5: Morning locks Midday, which opens on the next date', async (
   await pressButton(page, /^Rainbow,/);
   await pressButton(page, 'Open Morning');
   await page.getByRole('tab', {name: 'Midday, locked'}).click();
-  await expect(page.getByText('Midday is locked today')).toBeVisible();
+  await expect(page.getByText('Midday is locked')).toBeVisible();
 
   await setTime('2027-01-05T09:00:00Z');
   await page.reload();

@@ -1,3 +1,7 @@
 export {getCurrentCapsuleSummary} from './lib/getCurrentCapsuleSummary';
-export {cacheCapsule, useCapsuleHistoryQuery} from './model/capsuleQueries';
+export {
+  cacheCapsule,
+  useCachedCapsule,
+  useCapsuleHistoryQuery,
+} from './model/capsuleQueries';
 export {ToyCapsule, type ToyCapsuleState} from './ui/ToyCapsule';

@@ -67,9 +67,7 @@ describe('for a free player', () => {
 
     await selectTab('Evening');
 
-    await screen.findByText(
-      /^Opening Evening uses your one free part for Monday/,
-    );
+    await screen.findByText(/^This uses your free part for Monday/);
     expect(device.server.history.put).toEqual([]);
   });
 
@@ -95,7 +93,7 @@ describe('for a free player', () => {
 
     await pressButton('Open Morning');
 
-    expect(await screen.findByText('Morning is locked today')).toBeVisible();
+    expect(await screen.findByText('Morning is locked')).toBeVisible();
   });
 
   it('shows a failure beside the button', async () => {

@@ -12,7 +12,7 @@ import {
   type CapsulePage,
   type Home,
 } from '../../../shared/api';
-import {HOME_QUERY_KEY, refreshHome} from '../../home';
+import {HOME_QUERY_KEY, refreshHome, useHomeQuery} from '../../home';
 
 type CapsuleHistory = InfiniteData<CapsulePage, string | null>;
 
@@ -83,4 +83,16 @@ export function useCapsuleHistoryQuery({
     getNextPageParam: page => page.nextCursor,
     select: ({pages}) => pages.flatMap(page => page.capsules),
   });
+}
+
+/** The latest server state of a capsule that this phone has received. Sends no request. */
+export function useCachedCapsule(
+  capsuleId: string | undefined,
+): Capsule | undefined {
+  const today = useHomeQuery().data?.capsule.today;
+  const history = useCapsuleHistoryQuery({isCacheOnly: true}).data;
+
+  return today && today.id === capsuleId
+    ? today
+    : history?.find(({id}) => id === capsuleId);
 }

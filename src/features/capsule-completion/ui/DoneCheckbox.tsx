@@ -31,7 +31,7 @@ export const DoneCheckbox: FC<DoneCheckboxProps> = ({capsule}) => {
   const styles = useDoneCheckboxStyles();
   const {haptics} = useServices();
   const enqueueWrite = useEnqueueWrite();
-  const isDone = useIsCapsuleDone(capsule);
+  const isDone = useIsCapsuleDone(capsule.id);
   const burstProgress = useSharedValue(1);
   const color = isDone ? palette.ink : colors.text;
 

@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useRootNavigation} from '../../../shared/routes';
-import {Button} from '../../../shared/ui';
+import {Button, Skeleton, type SkeletonRow} from '../../../shared/ui';
 import type {CapsuleStatus} from '../hooks/useCapsuleOpening';
 import {CapsuleTask} from './CapsuleTask';
 
@@ -10,13 +10,15 @@ interface CapsuleActionsProps {
   status: CapsuleStatus;
 }
 
+const SKELETON_ROWS: SkeletonRow[] = [{height: 76}, {height: 168}];
+
 export const CapsuleActions: FC<CapsuleActionsProps> = ({status}) => {
   const {t} = useTranslation();
   const navigation = useRootNavigation();
 
   switch (status.phase) {
     case 'opening':
-      return null;
+      return <Skeleton rows={SKELETON_ROWS} />;
     case 'opened':
       return <CapsuleTask capsule={status.capsule} />;
     case 'closed':

@@ -5,7 +5,6 @@ import {useEffect, useEffectEvent, useState} from 'react';
 import {
   cacheCapsule,
   getCurrentCapsuleSummary,
-  useCapsuleHistoryQuery,
 } from '../../../entities/capsule';
 import {refreshHome, useHomeQuery} from '../../../entities/home';
 import {
@@ -23,6 +22,9 @@ export type CapsuleStatus =
   | {phase: 'locked'; nextFreeDate: string}
   | {phase: 'closed' | 'failed'; openCapsule: () => void};
 
+/** Outlasts the screen transition, so that the capsule is in view when it opens. */
+const MIN_OPENING_DURATION_MS = 500;
+
 /** Opens today's capsule on focus, then keeps that capsule, also after midnight. */
 export function useCapsuleOpening(): CapsuleStatus {
   const api = useApi();
@@ -31,17 +33,23 @@ export function useCapsuleOpening(): CapsuleStatus {
   const isFocused = useIsFocused();
   const currentTime = useCurrentTime();
   const home = useHomeQuery().data;
-  const history = useCapsuleHistoryQuery({isCacheOnly: true}).data ?? [];
   const summary = home && getCurrentCapsuleSummary(home, currentTime);
   const [initialSummary] = useState(summary);
 
   const opening = useMutation({
-    mutationFn: () =>
-      api.sendRequest({
-        method: 'PUT',
-        path: '/capsules/today',
-        schema: zCapsule,
-      }),
+    async mutationFn() {
+      const [capsule] = await Promise.all([
+        api.sendRequest({
+          method: 'PUT',
+          path: '/capsules/today',
+          schema: zCapsule,
+        }),
+        new Promise<void>(resolve =>
+          setTimeout(resolve, MIN_OPENING_DURATION_MS),
+        ),
+      ]);
+      return capsule;
+    },
     onSuccess(capsule) {
       cacheCapsule(queryClient, capsule);
       haptics.playFeedback('impact');
@@ -66,10 +74,7 @@ export function useCapsuleOpening(): CapsuleStatus {
   }, [isFocused]);
 
   if (openedCapsule) {
-    const cachedCapsule = [home?.capsule.today, ...history].find(
-      capsule => capsule?.id === openedCapsule.id,
-    );
-    return {phase: 'opened', capsule: cachedCapsule ?? openedCapsule};
+    return {phase: 'opened', capsule: openedCapsule};
   }
   const nextFreeDate = home?.capsule.nextFreeDate;
   const isLocked =

@@ -60,7 +60,7 @@ export const CapsuleTile: FC<CapsuleTileProps> = ({home}) => {
   const navigation = useRootNavigation();
   const {width, fontScale} = useWindowDimensions();
   const summary = getCurrentCapsuleSummary(home, useCurrentTime());
-  const isDone = useIsCapsuleDone(summary.today);
+  const isDone = useIsCapsuleDone(summary.today?.id);
 
   const caption = t('daily.capsule.today');
   const title = t(`daily.capsule.tile.${isDone ? 'done' : summary.state}`);

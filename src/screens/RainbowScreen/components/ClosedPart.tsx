@@ -51,7 +51,7 @@ export const ClosedPart: FC<ClosedPartProps> = ({slot, date}) => {
         slot={slot}
         title={t(`daily.rainbow.slots.${slot}.heading`)}
       />
-      <Text variant="reading">
+      <Text variant="readingSmall">
         {t(`daily.rainbow.slots.${slot}.description`)}
       </Text>
       {!isOnline && (
@@ -61,7 +61,6 @@ export const ClosedPart: FC<ClosedPartProps> = ({slot, date}) => {
         <Notice
           icon="ticket-outline"
           message={t('daily.rainbow.freeSlotNotice', {
-            slot: slotName,
             weekday: formatWeekday(date),
           })}
         />

@@ -32,7 +32,7 @@ export const LockedPart: FC<LockedPartProps> = ({slot}) => {
         slot={slot}
         title={t('daily.rainbow.locked.title', {slot: slotName})}
       />
-      <Text variant="reading">
+      <Text variant="readingSmall">
         {t(`daily.rainbow.slots.${slot}.description`)}
       </Text>
       <Notice icon="lock-outline" message={t('daily.rainbow.locked.notice')} />

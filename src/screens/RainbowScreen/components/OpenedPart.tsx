@@ -39,7 +39,7 @@ export const OpenedPart: FC<OpenedPartProps> = ({part, text, isToday}) => {
           title={part.theme}
           date={isToday ? undefined : part.date}
         />
-        <Text variant="reading">{text}</Text>
+        <Text variant="readingSmall">{text}</Text>
         {part.basis ? (
           <DailyBasisNote basis={part.basis} />
         ) : (

@@ -65,8 +65,8 @@ const SKIES: Record<RainbowSlot, Sky> = {
     shapes:
       drawSun(334, 126, 24) +
       drawShape(CLOUD_PATH, white, [
-        [18, 138, 1],
-        [40, 224, 1.2],
+        [10, 176, 0.9],
+        [166, 240, 1],
         [296, 206, 1.4],
       ]),
   },

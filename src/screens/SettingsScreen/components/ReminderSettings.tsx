@@ -11,7 +11,6 @@ import {
   SettingsGroup,
   SettingsRow,
   Switch,
-  Text,
   useShowSnackbar,
 } from '../../../shared/ui';
 
@@ -63,7 +62,9 @@ export const ReminderSettings: FC = () => {
           <SettingsRow
             icon="clock-outline"
             label={t('daily.reminders.time')}
-            control={<Text variant="subtitle">{reminderTime}</Text>}
+            description={t('daily.reminders.timeDescription', {
+              time: reminderTime,
+            })}
             onPress={() => setIsPickerOpen(true)}
           />
         )}

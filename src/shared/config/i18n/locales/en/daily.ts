@@ -26,7 +26,7 @@ export const daily = {
     locked: {
       title: 'That’s your three for this week',
       message:
-        'Three more arrive on {{date}}. Until then, the ones you’ve opened are yours to reread.',
+        'Three more arrive on {{date}}. The ones you’ve opened are yours to keep.',
       reread: 'Reread my capsules',
       unlock: 'Get a capsule every day',
     },
@@ -71,34 +71,34 @@ export const daily = {
     },
     hours: '{{slot}} · {{startTime}}–{{endTime}}',
     datedSlot: '{{slot}} · {{date}}',
-    tileUntil: '{{slot}} · until {{endTime}}',
+    tileUntil: '{{slot}} · until\u00A0{{endTime}}',
     tileLocked: '{{slot}} · locked',
     lockedTab: '{{slot}}, locked',
     open: 'Open {{slot}}',
     freeSlotNotice:
-      'Opening {{slot}} uses your one free part for {{weekday}}. The other two then lock until the next day.',
+      'This uses your free part for {{weekday}}. The other two lock.',
     freePart: 'This is your free part for today.',
     offline: 'You’re offline, and a new part needs a connection to open.',
     failed: 'We couldn’t open it just now. Please try again.',
     locked: {
-      title: '{{slot}} is locked today',
-      notice:
-        'You’ve had today’s free part. Tomorrow you can choose any one of the three again.',
+      title: '{{slot}} is locked',
+      notice: 'Today’s free part is used. Choose any one tomorrow.',
       unlock: 'Get all three every day',
     },
   },
   reminders: {
     group: 'Routine',
     label: 'Daily reminder',
-    description: 'One nudge a day, with nothing private in it.',
+    description: 'One nudge a day, with nothing private in it',
     time: 'Reminder time',
+    timeDescription: 'Every day at {{time}}',
     denied: {
       label: 'Notifications are off',
-      description: 'Open your phone’s settings and allow them for Octavo.',
+      description: 'Open your phone’s settings and allow them for Octavo',
     },
     undetermined: {
       label: 'Allow notifications',
-      description: 'This phone can’t show your reminder yet.',
+      description: 'This phone can’t show your reminder yet',
     },
     failed: 'We couldn’t set your reminder on this phone.',
   },
