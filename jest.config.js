@@ -1,5 +1,6 @@
 // Packages that ship ES modules, Flow or TypeScript. Every other package loads untransformed.
 const transformedPackages = [
+  '@iconify-icons',
   '@notifee',
   '@react-native[^/]*',
   '@react-navigation',
@@ -24,10 +25,7 @@ function createProject(platform) {
     resolver: 'react-native-reanimated/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/jestSetup.ts'],
-    transform: {
-      '\\.mjs$': 'babel-jest',
-      '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
-    },
+    transform: {'\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [
       `node_modules/(?!(${transformedPackages.join('|')})/)`,
     ],

@@ -1,5 +1,3 @@
-import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-
 const fontUrlsByPath = import.meta.glob<string>('../../assets/fonts/*.ttf', {
   eager: true,
   import: 'default',
@@ -12,7 +10,6 @@ function createFontFaceRule(family: string, url: string): string {
 /** Loads each font under its file name, as a phone does. View capture finds fonts only in style sheets. */
 export async function loadFonts(): Promise<void> {
   const style = document.createElement('style');
-  style.append(createFontFaceRule('MaterialDesignIcons', iconFontUrl));
   for (const [path, url] of Object.entries(fontUrlsByPath)) {
     const family = path.slice(path.lastIndexOf('/') + 1, -'.ttf'.length);
     style.append(createFontFaceRule(family, url));

@@ -1,12 +1,11 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
 import type {FC} from 'react';
+import {View} from 'react-native';
+import {SvgXml} from 'react-native-svg';
 
+import {ICONS} from './icons';
 import {useTheme} from './theme';
 
-export type IconName = MaterialDesignIconsIconName;
+export type IconName = keyof typeof ICONS;
 
 interface IconProps {
   name: IconName;
@@ -18,11 +17,13 @@ export const Icon: FC<IconProps> = ({name, size = 24, color}) => {
   const {colors} = useTheme();
 
   return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={size}
-      color={color ?? colors.text}
-    />
+    <View aria-hidden>
+      <SvgXml
+        xml={`<svg viewBox="0 0 24 24">${ICONS[name].body}</svg>`}
+        width={size}
+        height={size}
+        color={color ?? colors.text}
+      />
+    </View>
   );
 };
