@@ -206,7 +206,7 @@ sets:
         symbolism: The notebook is the path of those who went before you, and how much of it you take on.
         choices:
           - id: career-2-old-notebook-margins
-            label: Ponder why the last surveyor stopped
+            label: Ponder why the last surveyor stopped there
             traits: [reflective, tender]
             interpretation: You may learn more from where people turned back than from where they arrived.
             recollection: Finding the last surveyor’s notebook in her tent, you read all the margins to learn why she had stopped.
@@ -231,17 +231,17 @@ sets:
         symbolism: The half-drawn bridge is a commitment that turns out to need more than you brought.
         choices:
           - id: career-2-gorge-test
-            label: Test whether mud or tea will draw too
+            label: Test whether mud or tea can draw a bridge
             traits: [curious, reflective]
             interpretation: Running short might make you question what the work really depended on.
             recollection: When your pencil began to run out halfway over the gorge, you tested whether mud or tea would draw a bridge too.
           - id: career-2-gorge-planks
-            label: Draw small, sure planks to the far side
+            label: Finish the bridge in small, sure planks
             traits: [steady, tender]
             interpretation: You may answer a shortage by making every remaining stroke count.
             recollection: Halfway across the gorge with very little pencil left, you drew small, sure planks all the way to the far side.
           - id: career-2-gorge-leap
-            label: Leap the gap with a rope for the rest
+            label: Leap the gorge with a rope for the crew
             traits: [bold, generous]
             interpretation: When the plan gives out, you seem willing to cover the difference with nerve.
             recollection: With the bridge half drawn and the pencil failing, you leapt the gap, carrying a rope for the others.
@@ -344,12 +344,12 @@ sets:
         symbolism: The hat is authority that nobody has been given, and how near to it you like to stand.
         choices:
           - id: career-3-empty-hat-wear
-            label: Put on the hat and call a rehearsal
+            label: Put on the top hat and call a rehearsal
             traits: [bold, steady]
             interpretation: You may find being in charge less tiring than watching nobody be.
             recollection: When the ringmaster vanished and left his hat hovering over the ring, you put it on and called a rehearsal.
           - id: career-3-empty-hat-nominate
-            label: Steer the hat to someone overlooked
+            label: Steer the top hat to someone overlooked
             traits: [generous, bold]
             interpretation: Perhaps your favourite use of influence is getting another person their chance.
             recollection: The ringmaster’s hat was looking for a head, and you steered it towards somebody the circus had always overlooked.
@@ -369,7 +369,7 @@ sets:
         symbolism: The stalled flight is a group stuck on who matters most, and your way of getting it moving.
         choices:
           - id: career-3-quarrel-ladder
-            label: Climb up and hear the cannonball out
+            label: Climb up and hear the human cannonball out
             traits: [tender, steady]
             interpretation: You may suspect that most quarrels about order are about feeling valued.
             recollection: When the human cannonball sulked in mid-air over the running order, you climbed a ladder and heard the whole grievance.
@@ -454,7 +454,7 @@ sets:
             interpretation: When a plan stalls, you might act on your own judgement before anyone confers.
             recollection: With the trapeze star and her spotlight both frozen, you dropped the script and started a number of your own.
           - id: career-3-stage-fright-count
-            label: Count the star in, just as in rehearsal
+            label: Count the trapeze star in, as rehearsed
             traits: [steady, tender]
             interpretation: Perhaps your way of reassuring people is to be exactly what they expected.
             recollection: The young trapeze star froze above a full house, and you counted her in exactly as you had in rehearsal.

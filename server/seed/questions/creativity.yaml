@@ -60,7 +60,7 @@ sets:
           - id: creativity-1-paintbox-recipe
             label: Practise until you can remake the colour
             traits: [steady, tender]
-            interpretation: A stroke of luck may only feel like yours once you can do it again on purpose.
+            interpretation: A stroke of luck may not satisfy you until you can do it again on purpose.
             recollection: Given one small pan of an unheard-of colour, you practised until you could mix it again whenever it was wanted.
       - id: creativity-1-peacock
         scenario: A white peacock steps into your path and opens his tail. It has two hundred blank eyes, and they are all looking at you.
@@ -73,7 +73,7 @@ sets:
             interpretation: You seem able to shrink a daunting thing by giving it a regular hour.
             recollection: When the peacock spread two hundred blank feathers at you, you booked him in for ten each morning until he was done.
           - id: creativity-1-peacock-sweep
-            label: Do the whole tail in one great sweep
+            label: Paint the peacock’s tail in one great sweep
             traits: [bold, tender]
             interpretation: You might trust a single heartfelt go more than a hundred careful ones.
             recollection: You looked the white peacock in all two hundred eyes, loaded the brush and did his tail in a single sweep.
@@ -211,7 +211,7 @@ sets:
             interpretation: A flaw in the equipment may well become your favourite thing about it.
             recollection: Finding that middle C on the sunken piano was an eel, you wrote a piece that tickled him in every bar.
           - id: creativity-2-piano-keys
-            label: Find out what every odd key does now
+            label: Try every key of the coral piano in turn
             traits: [curious, steady]
             interpretation: You seem to ask what a thing can do before you ask what it was meant for.
             recollection: You went up the coral piano one key at a time, finding out what the sea had done to each note.
@@ -243,7 +243,7 @@ sets:
           - id: creativity-2-whale-follow
             label: Swim inside the whale to see how it’s done
             traits: [curious, playful]
-            interpretation: Envy, in you, might last only until it turns into a technical question.
+            interpretation: Being outdone might bother you for only as long as it takes to wonder about the method.
             recollection: When the whale outsang you, you swam in at its mouth to have a look at how the low notes were done.
           - id: creativity-2-whale-duet
             label: Strike up a duet with the whale
@@ -261,7 +261,7 @@ sets:
             interpretation: Being misunderstood may interest you, since it shows a side of the idea that you could not see.
             recollection: When the pufferfish played your tune upside down, you asked him to show you how it sounded from where he was.
           - id: creativity-2-rehearsal-against
-            label: Play your tune your way, right across his
+            label: Play your tune your way over the pufferfish’s
             traits: [independent, playful]
             interpretation: You seem content for two versions to exist, so long as one of them is yours.
             recollection: You let the pufferfish keep his upside-down tune and played yours the right way up, straight across it.
@@ -306,7 +306,7 @@ sets:
         symbolism: The bubbles are everything you make that lasts one evening, and whoever it happens to reach.
         choices:
           - id: creativity-2-bubbles-wonder
-            label: Imagine how the concert sounded up there
+            label: Imagine how the concert sounded from the boat
             traits: [reflective, generous]
             interpretation: You may go on thinking about where a thing has landed long after it has left you.
             recollection: As the concert bubbled up around a lone rowing boat, you lay on the sand imagining how it sounded from there.
@@ -424,7 +424,7 @@ sets:
             interpretation: You seem to believe that every failed attempt had something in it worth keeping.
             recollection: At three in the morning you smoothed out every crumpled ending and rescued one good line from each.
           - id: creativity-3-drafts-view
-            label: Ask the queen what she can see from the top
+            label: Ask the paper queen what she sees from the top
             traits: [curious, generous]
             interpretation: A heap of failures might look to you like a place to get a new view from.
             recollection: When the paper queen scaled your heap of discarded endings, you called up to ask what she could see from there.

@@ -73,7 +73,7 @@ sets:
             interpretation: Even when you are the subject, you might be more intrigued by the network than cross about the leak.
             recollection: On finding that your secret had got into the plumbing, you ran a deep bath to hear what else the pipes knew.
           - id: family-1-talking-pipes-stopcock
-            label: Fit a small stopcock outside your own room
+            label: Fit a stopcock to keep your news in your room
             traits: [independent, steady]
             interpretation: You seem to feel that being close to people leaves you the right to choose what they know.
             recollection: After your news came bubbling out of every tap in the house, you fitted a neat little stopcock outside your door.
@@ -93,7 +93,7 @@ sets:
         symbolism: The far room is a falling-out with somebody who is still attached to the same house.
         choices:
           - id: family-1-far-room-cocoa
-            label: Take them cocoa as usual, quarrel or not
+            label: Take the cocoa along as usual, quarrel or not
             traits: [steady, tender]
             interpretation: You might let an unbroken habit say that the quarrel has not changed who you are to each other.
             recollection: The night a quarrel sent someone’s room out on a limb, you took their cocoa along at ten, the same as ever.
@@ -108,7 +108,7 @@ sets:
             interpretation: You seem to suspect that most rows at home began long before the evening they broke out.
             recollection: Looking across at the room that had grown away from you, you traced the quarrel back through the years to where it started.
           - id: family-1-far-room-lamp
-            label: Hang a lamp so they can find the way back
+            label: Hang a lamp to light the way back from the quarrel
             traits: [tender, generous]
             interpretation: Even while you are cross, part of you may be worrying that the other person is cold.
             recollection: Though you were still smarting from the quarrel, you hung a lamp on the branch so that the other person could get back safely.
@@ -158,7 +158,7 @@ sets:
             interpretation: Your idea of a place of your own seems to have somebody else staying in it.
             recollection: You planted the house’s parting acorn and asked it for the spare room, before you had anywhere to sleep yourself.
           - id: family-1-acorn-stair
-            label: Grow the old third stair, creak and all
+            label: Grow the old house’s third stair, creak and all
             traits: [steady, reflective]
             interpretation: Home, for you, may be a small thing that can be relied on to happen every time.
             recollection: When the house gave you an acorn to take away, you grew the third stair from it, with the creak exactly as it was.

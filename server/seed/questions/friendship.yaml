@@ -23,7 +23,7 @@ sets:
             interpretation: A room full of strangers may look to you like a shelf of unread books.
             recollection: On hearing that the night train held a friend for you, you walked it from end to end and looked in at every door.
           - id: friendship-1-boarding-ask
-            label: Ask if anyone has claimed the guard yet
+            label: Bag the guard as your friend for the trip
             traits: [playful, tender]
             interpretation: You might open with a joke, and aim it at whoever is usually left out.
             recollection: Told that every passenger leaves the night train with a friend, you put in an early bid for the guard.
@@ -53,7 +53,7 @@ sets:
             interpretation: The oddest thing about a person might be the very place you like to begin.
             recollection: You met a stranger who travelled with a polar bear, and traded a whole bag of toffees for the explanation.
           - id: friendship-1-bear-spare
-            label: Spare their blushes and take the top bunk
+            label: Take the top bunk to spare a stranger’s blushes
             traits: [tender, independent]
             interpretation: Another person’s embarrassment may bother you more than your own inconvenience.
             recollection: Seeing how mortified the stranger was about the bear in your seat, you said you had wanted the top bunk anyway.
@@ -68,17 +68,17 @@ sets:
         symbolism: The cup is the first glimpse of what an acquaintance is really carrying.
         choices:
           - id: friendship-1-tea-sit
-            label: Sit with them until the tea goes cold
+            label: Sit with the stranger until the tea goes cold
             traits: [tender, steady]
             interpretation: Perhaps you can keep someone company in a sadness without trying to move it along.
             recollection: When a lost home town appeared in the stranger’s teacup, you stayed at the table until the tea was stone cold.
           - id: friendship-1-tea-offer
-            label: Offer them everyone you know up the line
+            label: Offer the stranger all your friends up the line
             traits: [generous, bold]
             interpretation: You may think of your friends as something to be shared out where there is a shortage.
             recollection: Over a cup of homesick tea, you filled a napkin with the names of everyone you knew further up the line.
           - id: friendship-1-tea-show
-            label: Show them your cup, which holds a sandwich
+            label: Reveal that what you miss is a sandwich
             traits: [playful, independent]
             interpretation: You might ease a heavy moment by volunteering to be the ridiculous one.
             recollection: The stranger’s tea showed a much-missed town, so you tilted your own cup to reveal a much-missed sandwich.
@@ -98,7 +98,7 @@ sets:
             interpretation: Your way of including people may be to put something useful in their hands.
             recollection: When a fallen star blocked the railway, you raided the dining car for oven gloves and gave the stranger the first pair.
           - id: friendship-1-star-drift
-            label: Drift back to the steps and ask what is up
+            label: Drift back to the stranger and ask what is up
             traits: [tender, curious]
             interpretation: Your eye might go to the edge of a group before it goes to the middle.
             recollection: While the whole train was out pushing a star, you went back to the one person left on the steps.
@@ -143,7 +143,7 @@ sets:
         symbolism: The ticket is “let’s meet up some time”, waiting to find out whether anyone meant it.
         choices:
           - id: friendship-1-ticket-send
-            label: Send back marmalade and go in your own time
+            label: Send back marmalade and visit in your own time
             traits: [independent, generous]
             interpretation: Perhaps you like to show goodwill promptly and keep your calendar to yourself.
             recollection: You loaded the little breakfast train with marmalade, sent it home and kept the ticket for a day of your own choosing.
@@ -196,7 +196,7 @@ sets:
             interpretation: Perhaps you get wet first so that the day can start for everybody else.
             recollection: When the boat reached the borrowed island, you went over the side and dragged it up the beach, friends and all.
           - id: friendship-2-landing-stay
-            label: Stay in the boat a moment to watch them
+            label: Stay in the boat a moment to watch your friends
             traits: [reflective, tender]
             interpretation: The sight of your friends enjoying themselves may be your favourite view.
             recollection: As your friends ran up the island’s beach, you stayed a moment in the boat to see them all so happy.
@@ -221,17 +221,17 @@ sets:
             interpretation: You seem to trust a simple system to keep friends fond of each other.
             recollection: You settled the matter of the seashell’s bedrooms by having everyone move up one floor each night, pillows in hand.
           - id: friendship-2-bedrooms-say
-            label: Say you do mind, and ask who else does
+            label: Admit you want the big room, and ask who else does
             traits: [bold, curious]
             interpretation: Perhaps you find that one honest preference lets all the others out.
-            recollection: While everyone stood outside the seashell house not minding about bedrooms, you announced that you minded and invited further confessions.
+            recollection: While everyone stood outside the seashell house not minding about bedrooms, you announced that you wanted the big one and invited further confessions.
       - id: friendship-2-washing-up
         scenario: By Wednesday the washing-up has reached the rafters, and an octopus has moved into the sink. Nobody has mentioned it.
         imageKey: washing-up-octopus
         symbolism: The sink is the unglamorous work that keeps any group going.
         choices:
           - id: friendship-2-washing-up-wash
-            label: Wash the lot alone while the others swim
+            label: Wash up alone while the others swim
             traits: [independent, generous]
             interpretation: You might find it simpler to do a favour than to hold a meeting about it.
             recollection: While the others were swimming, you shut the island’s kitchen door and washed three days of plates in blissful solitude.
@@ -256,12 +256,12 @@ sets:
         symbolism: The blanket is where you find yourself when you are fond of both sides.
         choices:
           - id: friendship-2-quarrel-peg
-            label: Peg down both ends and hear each side
+            label: Peg the island together and hear each side
             traits: [steady, curious]
             interpretation: Perhaps you can listen to two versions of a story and stay loyal to both tellers.
             recollection: When a quarrel split the island, you pegged the picnic blanket to both halves and heard each side out in turn.
           - id: friendship-2-quarrel-tell
-            label: Tell them both how much the rift hurts
+            label: Tell both friends how much the rift hurts
             traits: [tender, bold]
             interpretation: You may be the one who says what the quarrel is costing everybody.
             recollection: From a blanket stretched over a broken island, you told two furious friends how much it hurt to see them like that.
@@ -271,7 +271,7 @@ sets:
             interpretation: You might make peace by giving people a reason to sit at the same table.
             recollection: With your friends sulking on separate halves of the island, you made pancakes and served them precisely over the crack.
           - id: friendship-2-quarrel-go
-            label: Go for a swim and let them mend it
+            label: Go for a swim while your friends make up
             traits: [independent, reflective]
             interpretation: You seem to credit your friends with being able to make up without a referee.
             recollection: The island cracked over somebody else’s card game, and you went for a long swim while the players repaired the damage.
@@ -409,7 +409,7 @@ sets:
             interpretation: You might be willing to revise a favourite memory to make room for someone else’s.
             recollection: You lay on the ice and watched that long-ago summer day once more, this time from where your friend had stood.
           - id: friendship-3-summer-give
-            label: Give them their summer and keep your own
+            label: Let your friend keep their version of the summer
             traits: [generous, independent]
             interpretation: Perhaps you would sooner leave a friend their story than win the point.
             recollection: Your friend remembered the summer under the ice quite differently, and you made them a present of being right.
@@ -419,17 +419,17 @@ sets:
         symbolism: The ice is a silence that nobody intended and that grew harder to break each month.
         choices:
           - id: friendship-3-reply-crack
-            label: Crack the ice and read the reply aloud
+            label: Read your six-years-late reply aloud
             traits: [bold, reflective]
             interpretation: Once you have faced a thing, you may want it said without another minute’s delay.
             recollection: You cracked a six-year-old reply out of its block of ice and read it aloud beside the chestnut stall.
           - id: friendship-3-reply-add
-            label: Add supper to the reply, and ask their news
+            label: Deliver the late reply with supper thrown in
             traits: [generous, curious]
             interpretation: You seem to apologise by making the next hour as good as you can.
             recollection: Along with a reply that was six years late, you gave your friend hot chestnuts, supper and your entire evening.
           - id: friendship-3-reply-let
-            label: Let the reply melt, and trust they know
+            label: Let the reply melt, and trust your friend knows
             traits: [independent, tender]
             interpretation: You might believe that a real friendship does not count the days between messages.
             recollection: You let your overdue reply melt away on the brazier, trusting your friend to know that silence had never meant forgetting.
@@ -449,17 +449,17 @@ sets:
             interpretation: Even in a happy crowd, you may feel the outline of whoever is not there.
             recollection: Under the great carp lantern, you could not stop looking at the unheld pole, and asked who had last heard anything.
           - id: friendship-3-carp-keep
-            label: Keep the empty pole’s place in the line
+            label: Keep the missing friend’s place in the line
             traits: [steady, reflective]
             interpretation: You seem to regard membership as permanent, whatever the attendance.
             recollection: All through the midnight procession, you matched your pace to an absent friend’s pole so that its place stayed open.
           - id: friendship-3-carp-parcel
-            label: Parcel up a piece of the fair to post them
+            label: Post the missing friend a piece of the fair
             traits: [generous, playful]
             interpretation: You might find it hard to enjoy a treat until the absent have had their share.
             recollection: For the friend who missed the Lantern Fair, you packed a parcel with a toffee apple, a paper scale and some snow.
           - id: friendship-3-carp-steer
-            label: Steer the whole carp to their front door
+            label: Steer the parade to the missing friend’s door
             traits: [bold, independent]
             interpretation: Where others wonder whether to get in touch, you may already be ringing the bell.
             recollection: Since one friend had not come to the procession, you turned the giant carp off the river and up their street.

@@ -266,7 +266,7 @@ sets:
             interpretation: Turning an old hurt into a good story might be how you make it safe to share.
             recollection: Served an untold memory under a silver lid, you performed it for the stranger and did all the voices.
           - id: love-2-supper-lid
-            label: Smile, and put the silver lid back on
+            label: Smile, and put the lid back on the memory
             traits: [independent, steady]
             interpretation: You can perhaps like someone enormously and still keep a few things for yourself.
             recollection: When the waiter uncovered a memory you had never told, you smiled at the stranger and put the lid back on.
@@ -474,7 +474,7 @@ sets:
             interpretation: You may like your history best as a joke that only two people get.
             recollection: At the end of the year aloft, you turned the balloon into two pairs of outrageous striped pyjamas.
           - id: love-3-silk-patch
-            label: Patch the silk, ready for unknown skies
+            label: Patch the balloon for its next flight
             traits: [steady, curious]
             interpretation: Looking after what has carried you might be your way of saying “again”.
             recollection: No sooner had the balloon lain down among the poppies than you were patching it for the next flight.

@@ -48,7 +48,7 @@ sets:
             interpretation: The past may be somewhere you go to play, and the seven-year-old still knows the rules.
             recollection: When your reflection turned out to be seven years old, you raced it to the end of the jetty and lost.
           - id: mind-1-child-wave
-            label: Kneel and tell the child you remember
+            label: Kneel and tell your younger self you remember
             traits: [tender, reflective]
             interpretation: Old feelings seem to reach you at full strength, and you meet them at their own height.
             recollection: Meeting your seven-year-old self in the water, you knelt down on the planks and said that you remembered.
@@ -58,7 +58,7 @@ sets:
             interpretation: Even in a memory, your eye may go first to what somebody could do with.
             recollection: You saw a child with your face flying a kite under the jetty, and you passed down some extra string.
           - id: mind-1-child-ask
-            label: Ask the child what else you have forgotten
+            label: Ask your younger self what else you forgot
             traits: [curious, playful]
             interpretation: You might treat your own history as a place with plenty still to be dug up.
             recollection: Shown a forgotten kite by your own young reflection, you immediately asked what else had slipped your mind since then.
@@ -98,7 +98,7 @@ sets:
             interpretation: You may go back to an awkward moment until it has told you everything it knows.
             recollection: When the heron held up your most embarrassing moment in a drop of water, you asked to see it again, slower.
           - id: mind-1-heron-pop
-            label: Burst the heron’s drop with one finger
+            label: Burst the embarrassing memory with a finger
             traits: [bold, independent]
             interpretation: Once a thing is over, you seem willing to end the discussion, even with yourself.
             recollection: Offered an endless replay of an old blunder, you reached up to the heron’s beak and burst it with a finger.
@@ -108,7 +108,7 @@ sets:
             interpretation: Perhaps a memory stops stinging for you at the point where it becomes material.
             recollection: As your worst moment with a cake played over and over, you supplied the heron with a full sporting commentary.
           - id: mind-1-heron-cup
-            label: Cup the drop and forgive the person in it
+            label: Cup the memory and forgive the person in it
             traits: [tender, reflective]
             interpretation: You might remember how hard you were trying as clearly as how badly it went.
             recollection: You took the drop that held your old embarrassment in both hands, and forgave the small, flustered person inside.
@@ -308,7 +308,7 @@ sets:
           - id: mind-2-cutting-share
             label: Pot up cuttings for the whole street
             traits: [generous, bold]
-            interpretation: A good question might only feel like yours once you have handed it round.
+            interpretation: A good question might improve, for you, with every person who takes one home.
             recollection: When your library cutting grew into a question, you potted up its offshoots and knocked on every door in the street with one.
           - id: mind-2-cutting-water
             label: Water the question every morning
@@ -344,7 +344,7 @@ sets:
         symbolism: The gate is the start of a decision, when thinking about the problem begins to change its shape.
         choices:
           - id: mind-3-gate-flamingo
-            label: Think of flamingos to see the hedges try
+            label: Think of flamingos and watch the hedges try
             traits: [playful, curious]
             interpretation: You may loosen a problem by fooling with it before you make any attempt to solve it.
             recollection: On learning that the maze copied your thoughts, you thought hard about flamingos and watched the hedges do their best.
@@ -484,7 +484,7 @@ sets:
             interpretation: Once you have chosen, you might feel little need to compare your life with its alternatives.
             recollection: With every path you had not taken lit up below, you turned your back on them and looked at the stars.
           - id: mind-3-lookout-again
-            label: Go back down and try a lantern path
+            label: Go back down and try a path you did not take
             traits: [curious, bold]
             interpretation: The option you passed over probably leaves you more intrigued than sorry.
             recollection: No sooner had you reached the centre of the maze than you went back down to see where the other paths led.

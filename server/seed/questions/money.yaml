@@ -98,20 +98,20 @@ sets:
             interpretation: Your own last year may interest you more than anybody else’s best one.
             recollection: While coaches queued to see your neighbour’s enormous coin, you went along your own rows with a tape measure, as usual.
           - id: money-1-neighbour-shade
-            label: Ask yourself if you even want a giant coin
+            label: Lie in the giant coin’s shade and think
             traits: [reflective, independent]
-            interpretation: You might treat a pang of envy as a letter to be read before it is answered.
-            recollection: When the neighbour’s giant coin blocked your sun, you lay in its shade and asked yourself whether you really wanted one.
+            interpretation: Other people’s plenty might set you wondering what it is like to have to look after it.
+            recollection: When the neighbour’s giant coin blocked your sun, you lay in its shade and wondered how he would ever spend it.
           - id: money-1-neighbour-rival
-            label: Own your envy and vow to grow a bigger coin
+            label: Challenge the neighbour to next year’s show
             traits: [bold, reflective]
             interpretation: You seem willing to want something out loud, even when the reason is unflattering.
-            recollection: Faced with a coin taller than a shed, you admitted that you were envious and vowed to grow a bigger one.
+            recollection: Faced with a coin taller than a shed, you told its grower that you were envious and would see him at next year’s show.
           - id: money-1-neighbour-cake
-            label: Take the neighbour a cake and ask his secret
+            label: Serve the coach parties tea and ask why they came
             traits: [curious, generous]
-            interpretation: Somebody else’s success may strike you chiefly as a thing with an explanation.
-            recollection: When your neighbour grew the largest coin in the county, you went round with a cake and asked what he fed it.
+            interpretation: The spell that a large sum casts on people may intrigue you more than the sum.
+            recollection: When coaches came to see your neighbour’s enormous coin, you handed tea over the wall and asked everyone what the attraction was.
       - id: money-1-frost
         scenario: Frost comes, and the trees bear nothing but buttons. One jar of summer coins glows on the sill, and spring is a long way off.
         imageKey: winter-coin-jar
@@ -206,12 +206,12 @@ sets:
         symbolism: The scales stand for the gap between what a thing costs and what it is worth to you.
         choices:
           - id: money-2-scales-keep
-            label: Decide for yourself what the ticket is worth
+            label: Decide for yourself what a bus ticket is worth
             traits: [independent, curious]
             interpretation: A price may strike you as one opinion, and you seem to prefer your own.
             recollection: When a heron valued your bus ticket above a crown, you took it off her scales to make up your own mind.
           - id: money-2-scales-post
-            label: Post the ticket to whoever you rode with
+            label: Post the old bus ticket to whoever sat beside you
             traits: [tender, generous]
             interpretation: Things might get their value, in your eyes, from who was there at the time.
             recollection: On learning that an old bus ticket was your greatest treasure, you posted it to the person who had sat beside you.
@@ -281,7 +281,7 @@ sets:
         symbolism: The moon is getting more than your due, when nobody but you knows it.
         choices:
           - id: money-2-change-skim
-            label: Skim the moon back so that she laughs
+            label: Skim the moon back to make its owner laugh
             traits: [playful, tender]
             interpretation: You may put a mistake right in whatever way leaves nobody embarrassed.
             recollection: Finding the moon in your change, you skimmed it back across the water so that the plum seller had to laugh.
@@ -291,10 +291,10 @@ sets:
             interpretation: Having something briefly might teach you all that you wanted from owning it.
             recollection: Given the moon by mistake, you held it for one private minute to learn what having that much was like.
           - id: money-2-change-far
-            label: Turn the moon over to see its far side
+            label: Ask the plum seller how she came by the moon
             traits: [curious, tender]
             interpretation: What passes through your hands seems to interest you more than whether it stays.
-            recollection: When the moon turned up in your purse, you lifted it out very carefully and had a look at the far side.
+            recollection: When the moon turned up in your purse, you rowed it back and asked the plum seller how it had got into her till.
           - id: money-2-change-hang
             label: Hang the moon up where everyone can use it
             traits: [generous, reflective]
@@ -321,7 +321,7 @@ sets:
             interpretation: A modest figure that you can count on seems to be worth standing firm for.
             recollection: Asked to put a price on your own tune, you named one firefly a week and could not be budged.
           - id: money-2-tune-taught
-            label: Ask only that your teacher gets the credit
+            label: Ask only that your tune’s first singer is named
             traits: [tender, bold]
             interpretation: The terms you fight hardest for may have nothing to do with the amount.
             recollection: Your only price for the tune you hum was a promise that the collector would always say who taught it to you.
@@ -424,15 +424,15 @@ sets:
             interpretation: Once a loss has happened, you may feel you might as well get an outing from it.
             recollection: When a hundred coins marched out of the door you had left open, you fell in at the back and kept step.
           - id: money-3-escape-why
-            label: Sit on the step and retrace your mistake
+            label: Sit on the step and count what you will miss
             traits: [reflective, steady]
-            interpretation: A loss seems to stop stinging for you at the moment it makes sense.
-            recollection: As the runaway coins wound down the mountain, you sat on the step and traced how the door had come to be open.
+            interpretation: A loss may shrink for you once you have asked what the money was actually doing.
+            recollection: As the runaway coins wound down the mountain, you sat on the step and worked out what difference they would really make.
           - id: money-3-escape-confess
-            label: Wire the dragon at once and own up
+            label: Tell the dragon you will win the coins back
             traits: [bold, reflective]
             interpretation: You might prefer to say a bad number aloud before it has time to grow.
-            recollection: Having let a hundred of her coins escape, you wired the dragon within the hour to say that it was your fault.
+            recollection: Having let a hundred of her coins escape, you wired the dragon within the hour and promised to get back every one.
           - id: money-3-escape-bolt
             label: Bolt the door and check each coin for legs
             traits: [steady, curious]

@@ -133,7 +133,7 @@ sets:
             interpretation: Being trusted with another person’s truth might be what you count as an achievement.
             recollection: You told the sphinx that you would go back to the night when somebody finally told you how things really were.
           - id: purpose-1-sphinx-dared
-            label: Relive the day you were scared and did it
+            label: Relive the day you were scared and went ahead
             traits: [bold, steady]
             interpretation: The hours you value most could be the ones that cost you some nerve.
             recollection: For the day you would gladly repeat, you gave the sphinx the one when your knees shook and you went ahead.
@@ -211,10 +211,10 @@ sets:
             interpretation: It may matter to you that nobody’s devotion goes unremembered.
             recollection: After reading fifty years of notes by a watcher who never saw the comet, you set out a chair in their honour.
           - id: purpose-2-logbook-fresh
-            label: Start a fresh logbook in your own way
+            label: Watch a patch of sky that nobody has logged
             traits: [independent, curious]
             interpretation: You can perhaps admire a life without feeling obliged to continue it.
-            recollection: You closed the old watcher’s logbook with respect, put it on the shelf, and began a new one your own way.
+            recollection: You read the old watcher’s fifty years with respect, then swung the telescope round to a patch of sky they had never tried.
           - id: purpose-2-logbook-found
             label: Search the log for what turned up instead
             traits: [curious, reflective]
@@ -271,7 +271,7 @@ sets:
             interpretation: You might want a reason for your efforts that bad luck cannot take away.
             recollection: Under the cloud that threatened to hide the comet, you considered whether the year had been worth it either way.
           - id: purpose-2-cloud-valley
-            label: Send the town to clear sky with your lens
+            label: Send the town off to clearer sky with your best lens
             traits: [generous, bold]
             interpretation: It may be enough for you that the good thing happens, even if others get the view.
             recollection: When cloud covered the observatory, you unscrewed your best lens and sent the townspeople off with it to clearer ground.
@@ -394,7 +394,7 @@ sets:
         symbolism: The yak carries the hopes that other people have had on your behalf.
         choices:
           - id: purpose-3-yak-listen
-            label: Work out who each bell mistakes you for
+            label: Work out who each wrong bell was chosen for
             traits: [reflective, tender]
             interpretation: Other people’s hopes may help you to see your own outline, by where they fail to fit.
             recollection: You rang each of the bells that others had chosen for you, and worked out who they had taken you for.

@@ -2,13 +2,13 @@ steady:
   titles:
     curious: The Master of Methods
     bold: The Storm Anchor
-    tender: The Safe Pair of Hands
+    tender: The Steadying Hand
     playful: The Plate Spinner
     reflective: The Spirit Level
     independent: The All-Weather Hand
     generous: The Crew’s Backbone
   firstSentences:
-    - Your four-hundredth piece of work is as sound as your first.
+    - The last piece you make on a Friday is as sound as the first on Monday.
     - You get a long way by never skipping the next mile.
     - When a team starts to flap, you are the rope that holds.
   secondSentences:
@@ -18,7 +18,7 @@ steady:
 curious:
   titles:
     steady: The Fine-Tuner
-    bold: The Lightning Tester
+    bold: The Lightning Bottler
     tender: The Backstage Listener
     playful: The Tea-Break Inventor
     reflective: The Root-Cause Detective
@@ -34,7 +34,7 @@ curious:
     - Sooner or later you know how everyone else’s act is done.
 bold:
   titles:
-    steady: The Taker of Reins
+    steady: The Natural Captain
     curious: The Test Pilot
     tender: The Warm Front
     playful: The Flying Start
@@ -51,13 +51,13 @@ bold:
     - If a thing needs saying to the room, you will stand up and say it.
 tender:
   titles:
-    steady: The Kind Craftworker
+    steady: The Human Touch
     curious: The Crew’s Barometer
     bold: The Apprentice’s Champion
-    playful: The Sunshower Smith
-    reflective: The Finishing Touch
+    playful: The Maker of Rainbows
+    reflective: The Considerate Architect
     independent: The One-Person Microclimate
-    generous: The Heart of the Works
+    generous: The Safety Net
   firstSentences:
     - You never quite forget that somebody will be standing under what you make.
     - You judge a route by the state people are in when they arrive.
@@ -97,17 +97,17 @@ reflective:
     - You ask whether it is your mountain before you lace your boots.
     - You think before you speak, and it is often the bit that people write down.
   secondSentences:
-    - On the way home you go over the day, and the next one is better for it.
+    - Whatever went wrong on Monday has been understood by Wednesday.
     - Every so often you stop and check the map against the person holding it.
     - From the wings, you see things that the ring is too busy to notice.
 independent:
   titles:
-    steady: The Hilltop Artisan
-    curious: The Uncharted Specialist
+    steady: The Self-Winding Watch
+    curious: The Freelance Explorer
     bold: The Solo Headliner
     tender: The Kindly Outrider
     playful: The One-Person Band
-    reflective: The Maker’s Mark
+    reflective: The Signature Piece
     generous: The After-Hours Fixer
   firstSentences:
     - You work to a standard of your own, and it is stricter than the inspector’s.
@@ -121,8 +121,8 @@ generous:
   titles:
     steady: The Trusty Tailwind
     curious: The Talent Spotter
-    bold: The Heavy Lifter
-    tender: The Spotlight Turner
+    bold: The Opener of Doors
+    tender: The Giver of Credit
     playful: The Canteen Legend
     reflective: The Base Camp Mentor
     independent: The Unsung Engine

@@ -23,7 +23,7 @@ curious:
     playful: The Gleeful Inventor
     reflective: The Student of Wonders
     independent: The Maker of Curiosities
-    generous: The Sharer of Tricks
+    generous: The Open Workshop
   firstSentences:
     - You mix two things together mainly because nobody has told you what happens.
     - When you hear something marvellous, you want to get the lid off it.
@@ -38,7 +38,7 @@ bold:
     curious: The Maker of Splashes
     tender: The Blazing Spirit
     playful: The Showstopper
-    reflective: The Master Stroke
+    reflective: The Single Brushstroke
     independent: The Avant-Garde
     generous: The Grand Impresario
   firstSentences:
@@ -69,9 +69,9 @@ tender:
 playful:
   titles:
     steady: The Daily Doodler
-    curious: The Happy Accident
+    curious: The Inspired Inkblot
     bold: The Riot of Colour
-    tender: The Maker of Small Wonders
+    tender: The Sock Puppet Laureate
     reflective: The Nonsense Poet
     independent: The Offbeat Genius
     generous: The Carnival Maker

@@ -3,7 +3,7 @@ steady:
     curious: The Family Almanac
     bold: The Stormproof Roof
     tender: The Warm Hearthstone
-    playful: The Keeper of Traditions
+    playful: The Master of Ceremonies
     reflective: The Deep Root
     independent: The Old Garden Oak
     generous: The Sunday Table
@@ -19,7 +19,7 @@ curious:
   titles:
     steady: The Family Archivist
     bold: The Opener of Trunks
-    tender: The Story Gatherer
+    tender: The Album Annotator
     playful: The Attic Rummager
     reflective: The Family Tree Climber
     independent: The Roving Cousin
@@ -36,10 +36,10 @@ bold:
   titles:
     steady: The Lion at the Gate
     curious: The Family Pioneer
-    tender: The Fierce Hug
-    playful: The Kitchen Ringleader
+    tender: The Tiger in the Kitchen
+    playful: The Household Whirlwind
     reflective: The Pattern Breaker
-    independent: The First to Fly the Nest
+    independent: The Free-Flying Fledgling
     generous: The Clan Champion
   firstSentences:
     - You say at the table what the others were saving for the drive home.
@@ -52,23 +52,23 @@ bold:
 tender:
   titles:
     steady: The Porch Light
-    curious: The Ear on the Stairs
+    curious: The Family Interpreter
     bold: The Sheltering Wing
     playful: The Bedtime Story
     reflective: The Remembered Lullaby
     independent: The Homesick Swallow
     generous: The Heart of the House
   firstSentences:
-    - You can tell what kind of day it was from how the front door shuts.
+    - You know who is upset before they have got their boots off.
     - You notice who is flagging a mile before they say so.
     - You can see the child in people who stopped being one long ago.
   secondSentences:
     - Nobody stays on the edge of the room for long with you there.
-    - When you help, people get to keep their dignity.
+    - You slow down for the stragglers and blame your own shoes.
     - Certain handwriting on an old label can still undo you.
 playful:
   titles:
-    steady: The Keeper of In-Jokes
+    steady: The Resident Comedian
     curious: The Secret Passage
     bold: The Banister Slider
     tender: The Blanket Fort Builder
@@ -76,7 +76,7 @@ playful:
     independent: The Merry Black Sheep
     generous: The Pudding Smuggler
   firstSentences:
-    - You are the reason your household has words that nobody else understands.
+    - In your house, even the drying-up has a championship.
     - You can make a wrong turning in the rain into everyone’s favourite holiday.
     - You inherited the family stories and have been improving them ever since.
   secondSentences:
@@ -89,7 +89,7 @@ reflective:
     curious: The Reader of Tree Rings
     bold: The Fireside Truth-Teller
     tender: The Household Memory
-    playful: The Wry Chronicler
+    playful: The Family Cartoonist
     independent: The Window Seat
     generous: The Kitchen Table Sage
   firstSentences:
@@ -98,7 +98,7 @@ reflective:
     - You go through what you were handed, piece by piece, before deciding what to keep.
   secondSentences:
     - You understand most gatherings about two days afterwards.
-    - You can usually tell what the argument about luggage is really about.
+    - You think about how this stretch of road will be remembered.
     - When an old voice comes out of your mouth, you know whose it is.
 independent:
   titles:
@@ -128,7 +128,7 @@ generous:
     independent: The Doorstep Elf
   firstSentences:
     - Your idea of family is whoever is here, plus anyone they would like to bring.
-    - You have hold of the heavy end before anyone has asked who will take it.
+    - Nobody in your family has ever had to ask twice, and few have had to ask once.
     - You hand on the best of what you got, and a good deal that you never did.
   secondSentences:
     - Nobody gets out of your kitchen without something in foil.

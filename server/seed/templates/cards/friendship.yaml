@@ -17,12 +17,12 @@ steady:
     - Nobody has ever fallen off your birthday list.
 curious:
   titles:
-    steady: The Collector of Characters
+    steady: The Living Address Book
     bold: The Befriender of Strangers
     tender: The Story Catcher
     playful: The Partner in Detours
     reflective: The Kindred Spirit Spotter
-    independent: The Fellow Traveller
+    independent: The Friend in Every Port
     generous: The Great Introducer
   firstSentences:
     - Given a stranger and three stops, you can get the whole life story.
@@ -87,7 +87,7 @@ reflective:
   titles:
     steady: The Wise Old Friend
     curious: The People Watcher
-    bold: The Well-Timed Truth
+    bold: The Friend Who Sees Clearly
     tender: The Comfortable Silence
     playful: The Fond Chronicler
     independent: The Deep Well
@@ -107,7 +107,7 @@ independent:
     bold: The Free-Range Friend
     tender: The Cat Who Chose You
     playful: The Surprise Guest
-    reflective: The Rare Good Company
+    reflective: The Rare Bird
     generous: The Friend Without a Tally
   firstSentences:
     - You never go looking for friends, and have somehow acquired some excellent ones.
@@ -122,10 +122,10 @@ generous:
     steady: The Lift Home
     curious: The Finder of Just the Thing
     bold: The One-Person Rescue Party
-    tender: The Warm Flask
+    tender: The Bringer of Soup
     playful: The Merry Host
-    reflective: The Thoughtful Parcel
-    independent: The Doorstep Surprise
+    reflective: The Believer in People
+    independent: The Phantom Helper
   firstSentences:
     - You have shared your sandwiches before you have asked anyone’s name.
     - You pack for five, even when you are only asked to bring yourself.

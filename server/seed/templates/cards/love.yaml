@@ -14,7 +14,7 @@ steady:
   secondSentences:
     - Whatever the weather, your answer comes on the next tide.
     - When the music stops, you are still the person you seemed.
-    - After any quarrel, you put the kettle on at the usual time.
+    - After any quarrel, you still say goodnight.
 curious:
   titles:
     steady: The Lifelong Pen Pal
@@ -37,7 +37,7 @@ bold:
     steady: The Lifeboat Heart
     curious: The Headlong Romantic
     tender: The Open Love Letter
-    playful: The Chandelier Swinger
+    playful: The Daredevil Sweetheart
     reflective: The Midnight Declaration
     independent: The Grand Entrance
     generous: The Grand Gesture
@@ -98,7 +98,7 @@ reflective:
     - You can tell when the argument about the teaspoon is about something else.
   secondSentences:
     - Big feelings get carried somewhere private, then answered with care.
-    - The best part of your evening may be going over it on the way home.
+    - You keep one remark from the evening, and it lasts you for weeks.
     - You keep the logbook, and know how far the two of you have come.
 independent:
   titles:

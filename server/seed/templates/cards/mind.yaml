@@ -4,7 +4,7 @@ steady:
     bold: The Cool Head
     tender: The Unhurried Noticer
     playful: The Cheerful Evergreen
-    reflective: The Deep-Rooted Thinker
+    reflective: The Settled Mind
     independent: The Woodland Stoic
     generous: The Voice of Reason
   firstSentences:
@@ -68,7 +68,7 @@ tender:
     - Even your doubts get a scratch behind the ears.
 playful:
   titles:
-    steady: The Daily Puzzler
+    steady: The Breakfast Puzzler
     curious: The Chaser of Tangents
     bold: The Quicksilver Wit
     tender: The Whimsy Gatherer
@@ -119,10 +119,10 @@ independent:
     - Right or wrong, you like the turning to have been yours.
 generous:
   titles:
-    steady: The Trusty Sounding Board
+    steady: The Thinking Partner
     curious: The Roaming Librarian
     bold: The Rescuer of Ideas
-    tender: The Open Mind
+    tender: The Benefit of the Doubt
     playful: The Merry Explainer
     reflective: The Great Untangler
     independent: The No-Nonsense Oracle

@@ -2,9 +2,9 @@ steady:
   titles:
     curious: The Orchard Almanac
     bold: The Gold Standard
-    tender: The Warm Pantry
+    tender: The Rainy-Day Guardian
     playful: The Jam Jar Tycoon
-    reflective: The Slow Ripener
+    reflective: The Long Game
     independent: The Walled Orchard
     generous: The Village Granary
   firstSentences:
@@ -38,7 +38,7 @@ bold:
     curious: The Doubloon Diver
     tender: The Dragon’s Equal
     playful: The Merry Haggler
-    reflective: The Top Branch Picker
+    reflective: The Shrewd Buccaneer
     independent: The Merchant Adventurer
     generous: The Tree Shaker
   firstSentences:
@@ -52,12 +52,12 @@ bold:
 tender:
   titles:
     steady: The Keepsake Treasurer
-    curious: The Maker’s Friend
+    curious: The Sentimental Valuer
     bold: The Heart of Gold
     playful: The Lucky Sixpence
     reflective: The Golden Locket
     independent: The Secret Benefactor
-    generous: The Velvet Purse
+    generous: The Good Fairy
   firstSentences:
     - You remember who gave you something long after you forget how much.
     - You notice who is reading the menu by its prices.
@@ -91,7 +91,7 @@ reflective:
     tender: The Wishing Well
     playful: The Wry Appraiser
     independent: The Connoisseur of Enough
-    generous: The Orchard Sage
+    generous: The Wise Steward
   firstSentences:
     - While others ask how to get more, you ask how much would do.
     - You walk away from a lovely thing to see whether it follows you.
@@ -103,11 +103,11 @@ reflective:
 independent:
   titles:
     steady: The Gold Sovereign
-    curious: The Roving Trader
+    curious: The Beachcomber
     bold: The Unbought Spirit
     tender: The Soft-Hearted Dragon
     playful: The Happy Scrumper
-    reflective: The Private Mint
+    reflective: The Light Traveller
     generous: The No-Strings Giver
   firstSentences:
     - You would take one tree of your own over a share in a forest.
@@ -121,8 +121,8 @@ generous:
   titles:
     steady: The Laden Bough
     curious: The Patron of Odd Ideas
-    bold: The Golden Goose
-    tender: The Open Purse
+    bold: The Horn of Plenty
+    tender: The Open Hand
     playful: The Walking Windfall
     reflective: The Sharer of Harvests
     independent: The Robin Hood

@@ -1,11 +1,11 @@
 steady:
   titles:
-    curious: The Patient Navigator
+    curious: The Celestial Navigator
     bold: The Unswerving Course
     tender: The Devoted Traveller
     playful: The Whistling Wayfarer
-    reflective: The Taker of Long Views
-    independent: The Long-Distance Soul
+    reflective: The Far Horizon
+    independent: The Desert Crosser
     generous: The Maker of Lasting Things
   firstSentences:
     - You can cross a desert on one good reason.
@@ -17,7 +17,7 @@ steady:
     - Your pace at the top is the one you had at the bottom.
 curious:
   titles:
-    steady: The Lifelong Seeker
+    steady: The Comet Counter
     bold: The Door Finder
     tender: The Student of Lives
     playful: The Scenic Route
@@ -27,7 +27,7 @@ curious:
   firstSentences:
     - You steer by whatever you have not seen the other side of.
     - One lifetime strikes you as a stingy allowance for a universe this size.
-    - Handed the meaning of life, you would have some follow-up questions.
+    - Handed the meaning of life, you would ask to see the working.
   secondSentences:
     - A wrong turning is forgiven as soon as it gets interesting.
     - While waiting for one marvel, you usually spot three more.
@@ -42,7 +42,7 @@ bold:
     independent: The First Footprint
     generous: The Torchbearer
   firstSentences:
-    - You set out first and let the reasons catch you up.
+    - You would sooner be wrong in the desert than right at home.
     - You have noticed that “one day” appears on no calendar.
     - You want a life steep enough to feel in your legs.
   secondSentences:
@@ -52,10 +52,10 @@ bold:
 tender:
   titles:
     steady: The Ember Carrier
-    curious: The Finder of Small Glories
+    curious: The Wildflower Spotter
     bold: The Heart That Sets Out
     playful: The Bringer of Small Joys
-    reflective: The Treasurer of Moments
+    reflective: The Afterglow
     independent: The Heart-Led Wanderer
     generous: The Kindly Light
   firstSentences:
@@ -73,7 +73,7 @@ playful:
     bold: The Seizer of Days
     tender: The Silver Lining
     reflective: The Cosmic Comedian
-    independent: The Happy Nomad
+    independent: The Dune Surfer
     generous: The Peal of Laughter
   firstSentences:
     - You suspect that the picnic was the point of the expedition.
@@ -86,7 +86,7 @@ playful:
 reflective:
   titles:
     steady: The Reader of Skies
-    curious: The Wayside Philosopher
+    curious: The Midnight Stargazer
     bold: The Turning Point
     tender: The Long Echo
     playful: The Twinkling Sage
@@ -94,7 +94,7 @@ reflective:
     generous: The Leaver of Signposts
   firstSentences:
     - You find your direction by studying your own footprints.
-    - You live things twice, and the second time is when they make sense.
+    - You would like to know what it all meant, even the Wednesdays.
     - You listen to a wish for a long time to hear whether it is yours.
   secondSentences:
     - Now and then you stop the whole caravan to ask what it is for.
@@ -105,7 +105,7 @@ independent:
     steady: The True North
     curious: The Free-Roaming Seeker
     bold: The Unbeaten Path
-    tender: The Soft-Hearted Rover
+    tender: The Desert Flower
     playful: The Happy Exception
     reflective: The Self-Steered Life
     generous: The Kind Stranger
@@ -116,7 +116,7 @@ independent:
   secondSentences:
     - Sand with no tracks in it looks like a road to you.
     - Your finest hours tend to go unwitnessed, by arrangement.
-    - What counts as the top is something you decide.
+    - You would ring your own bell even if it were a saucepan.
 generous:
   titles:
     steady: The Good Ancestor
@@ -124,7 +124,7 @@ generous:
     bold: The Beacon Lighter
     tender: The Wayfarer’s Well
     playful: The Scatterer of Stardust
-    reflective: The Light Passed On
+    reflective: The Lamplighter
     independent: The Unseen Trail Maker
   firstSentences:
     - You find your way by noticing who could do with some water.

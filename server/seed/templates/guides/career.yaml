@@ -3,9 +3,9 @@ sets:
     traits:
       steady:
         strength: You seem to do your best work in the stretch where other people lose interest. The first hour of anything has plenty of volunteers. You are still there at the second coat of paint and the last page of the form, giving them the same attention you gave the beginning.
-        blindSpot: A method that has never failed you can be very hard to retire. You might go on doing something in eleven careful steps long after it could be done in four, and feel faintly insulted by the person who points this out.
+        blindSpot: A method that has never failed you can be very hard to retire. You might go on doing something in twelve careful steps long after it could be done in four, and feel faintly insulted by the person who points this out.
         tryThisMonth: If you fancy a small experiment, pick one chore that you always do in the same order and run it backwards, just once. Start where you normally finish. You may well return to the old way with relief, but see whether one of the steps turns out to have been there purely for company.
-        question: Which of your routines would you invent again if you were starting today?
+        question: What can your hands do now that once took all of your concentration?
       curious:
         strength: Being shown which button to press has probably never satisfied you. You want to know what the button does, and who decided it should be there. This makes your first week at anything rather slow, and by the third month it makes you the person everyone fetches when the machine starts making that noise.
         blindSpot: Once you understand a task, it may feel finished, although nothing has actually been sent, hung or handed in. The last tenth holds no surprises, so it waits. Somewhere near you there is probably a small museum of things that are very nearly done.
@@ -18,18 +18,18 @@ sets:
         question: What might you make of a task if you met it before it became urgent?
       tender:
         strength: For you there is usually a person at the far end of the task. You may reword a two-line message because of who will be opening it, or leave a shared table the way you would like to find it when tired. Your work has few sharp edges, because you have already imagined someone catching one.
-        blindSpot: When so much feeling goes into the work, a remark about the work can land on you. Someone says the second paragraph is a bit long, forgets it by lunchtime, and you might still be carrying the sentence around at the bus stop.
+        blindSpot: When so much feeling goes into the work, a remark about the work can land on you. Someone says the second paragraph is a bit long, forgets it by lunchtime, and you might still be wondering a week later whether they ever liked you.
         tryThisMonth: The next time a comment on your work stings, you might write down the exact words that were said, and underneath them the words you heard. Leave the two lines overnight. In the morning, see which one has something usable in it, and which was supplied entirely by you.
         question: Whose face do you picture when you are taking extra trouble over something?
       playful:
-        strength: Boredom rarely gets the better of you, perhaps because you see it coming. You race the kettle, give the folders ridiculous names, and do the washing-up as a commentator might describe it. From outside this can look like messing about, yet it carries you through heaps of dull work that defeat far more solemn people.
-        blindSpot: Some tasks refuse to become a game, and those may sit untouched for a remarkably long time. The grey envelope and the password reset stay where they are while livelier things get done around them, growing a little larger each time you walk past.
-        tryThisMonth: Should the mood take you, find the dreariest thing on your list and give it exactly one song. Choose something far too dramatic for the occasion. When the music stops you are free to stop as well, even in the middle of a word, and to notice whether you want to.
-        question: Which task have you never managed to make fun, and what is it guarding?
+        strength: Boredom rarely gets the better of you, perhaps because you see it coming. You give the folders ridiculous names and supply a hushed commentary on the stocktaking. From outside this can look like messing about, yet it carries you through heaps of dull work that defeat far more solemn people.
+        blindSpot: The amusing part of a job can swell until it has eaten the afternoon. The title slide is a masterpiece, with a moving goat, and the figures on the next one are last year’s. Whoever needed the figures may not be in the mood for the goat.
+        tryThisMonth: Should the mood take you, try keeping the flourish for last, like pudding. Do the plain part of one job to a piece of music that is far too dramatic for it, and only then let yourself decorate. You could see whether the joke comes out better for having been made to wait.
+        question: Which piece of your work got better because you were mucking about with it?
       reflective:
-        strength: A good deal of your work may happen while you appear to be looking out of the window. You run the thing through in your head, meet the snag there, and go round it before it exists. When you do begin, there is strikingly little to undo, and you seldom make the same mistake twice.
-        blindSpot: The version in your head has no flaws yet, which makes it painful to swap for a real one. You might call it preparing for some days after the preparing is complete. Meanwhile the thing you most need to know is waiting inside the first attempt.
-        tryThisMonth: Perhaps take something you have been thinking about for weeks and make a deliberately poor version in four minutes, on the back of an envelope. Nobody else has to see it. Afterwards you can think about it as much as you like, with the novelty of having something to look at.
+        strength: You seem to read a job to the end before you begin it. While others are already on step two, you have noticed that step seven needs something which takes a week to order. You meet the snag in your head and go round it there, so your days contain remarkably little running.
+        blindSpot: Being interrupted may cost you more than anyone realises. Somebody’s quick question brings down half an hour of scaffolding that only you could see, and you surface looking vague or cross. They go away believing that you were doing nothing, and did not like being caught.
+        tryThisMonth: Perhaps give your thinking something to wear, so that other people can recognise it as work. An open notebook would do, or a particular hat. You could mention once, lightly, what it means and when it comes off. See whether the half hours that it protects are any different from the ones you have to steal.
         question: How do you tell when thinking about a task has stopped improving it?
       independent:
         strength: You probably work much the same whether or not anyone is checking, since the inspector who matters lives in your own head. Given a result to reach and an undisturbed afternoon, you find a method that fits your hands. It may look peculiar to passers-by, and it tends to work.
@@ -45,38 +45,38 @@ sets:
     traits:
       steady:
         strength: Your sense of direction may owe more to mileage than to visions. You pick something worth being good at and keep turning up to it, through the years when progress is too slow to see. Then one day somebody asks how you make it look so easy, and you honestly cannot remember it being hard.
-        blindSpot: The distance already walked can start to feel like a reason to continue. You might stay on a path for years after it stopped leading anywhere you want, simply because no single day was bad enough to count as a signal to turn off.
+        blindSpot: You may assume that good work is a queue, and that your turn will come if you keep your place. Meanwhile people with half your mileage stroll up and ask. It can be years before you learn that nobody was keeping a list.
         tryThisMonth: If it appeals, draw the last five years of your work, of whatever kind, as a single line on a scrap of paper. Mark each place where you actually chose something. Then continue the line in dots, once straight ahead and once with a bend, and notice which your eye goes back to.
         question: If the path you are on ended tomorrow, what would you secretly be pleased about?
       curious:
         strength: You might judge a next step mainly by what it could teach you. Even on a straight road you collect side interests, borrowed books and other people’s trade secrets. The reward is an unusual set of tools, so that you keep solving a problem in one field with something you picked up in another.
         blindSpot: Every subject has a plateau just after the beginner’s slope, and that tends to be when another valley catches your eye. You may have left several things a few months before they would have become interesting again, in the deeper way that only regulars get to see.
         tryThisMonth: You might ask someone who has done one thing for twenty years what they only noticed after the tenth. A baker, a bus driver or a neighbour with an allotment would do nicely. Their answer could give you a glimpse of the country on the far side of the plateau.
-        question: What single question might all your different interests have been circling this whole time?
+        question: Whose job would you borrow for a week, just to see how it is done?
       bold:
         strength: You appear willing to want things out loud, which is rarer than talent. Where others wait until they match the whole description, you put your name down on about half and plan to learn the remainder on the way. Some of your best chapters probably began with a yes you had no business giving.
-        blindSpot: A thing can attract you simply by being steep. You may get most of the way up before wondering whether you like the view, and on reaching the top you tend to allow yourself about one sandwich before looking round for something higher.
-        tryThisMonth: Before the next big push, perhaps look back at something you once badly wanted and now have. Spend three minutes remembering how it looked from underneath, when you were unsure you would manage. You could even tell someone the story, and try ending it without mentioning what comes next.
-        question: Which of your ambitions would survive if it turned out to be easy?
+        blindSpot: You may be so good at getting the part that you give little thought to playing it. The pitch is thrilling, the yes is better, and then comes a Monday with a desk in it. Some of your victories have been sentences to work that you do not enjoy.
+        tryThisMonth: Before the next big push, you might find somebody who already has the thing you are after and ask what they did yesterday, hour by hour. Skip the story of how they got there. If their ordinary Wednesday still makes your pulse go, you will climb all the better for knowing what is on top.
+        question: Which job did you talk your way into, and when did it stop being a bluff?
       tender:
         strength: When you picture a future, you seem to see who is in it and how everyone feels at six in the evening. That gives you a test which glossier plans often fail. You can tell early when an impressive opportunity would make you brusque, and you take that as seriously as any other fact.
         blindSpot: Moving on means disappointing somebody, and you can feel their disappointment months before they do. So you might remain in a role, a class or a committee you have outgrown, keeping a promise that the other person does not remember asking you to make.
         tryThisMonth: As a private exercise, you could finish the sentence “If nobody would be hurt, I would” three different ways. Nothing has to follow from it. Then imagine the person you were protecting reading the list, and consider whether their face really does what you have been assuming it would.
         question: Whose feelings are drawn on your map, and do they know they are there?
       playful:
-        strength: You may have chosen more than one turning because it sounded like a laugh, and been right. Enjoyment is a surprisingly accurate compass, since people get good at what they cannot stop fiddling with. It also makes you hard to sink. A plan collapses, and you are already working out how to tell it.
+        strength: You may have chosen more than one turning because it sounded like a laugh, and been right. People get good at what they cannot stop fiddling with, and you have put in thousands of hours without noticing any. Your best skill may be the very one you were once told to stop doing.
         blindSpot: If you were only ever mucking about, you cannot be said to have failed. That shelter may be keeping one real ambition permanently in fancy dress. People who would gladly help you towards it have heard it only as a joke, and so they laughed.
         tryThisMonth: There may be something you always say you would love to do, in a funny voice. You could try saying it once in your ordinary one, to the bathroom mirror or to somebody safe. Count to five before adding the punchline, and see what the sentence does when left standing by itself.
-        question: Which of your running jokes about the future is really a plan?
+        question: What would you apply for if you had to do it with a straight face?
       reflective:
-        strength: Other people’s milestones seem to have a weak hold on you until you have examined them. You can hear an old classmate’s splendid news, feel the pang, and work out on the walk home which part you actually envy. As a result, the few things you do pursue tend to fit you for years.
-        blindSpot: You can see down so many roads at once that choosing one feels like closing the others personally. While you wait to be certain, a date may slip by and make the decision for you, after which you will understand it beautifully.
+        strength: Every ambition has small print, and you have probably read it. Where others see the title, you picture the meetings that come with it and the part of the work that you would have to give up. So you let some flattering offers go by, and what you do pursue tends to fit for years.
+        blindSpot: You may want a next step to make sense of all the previous ones, which is a lot to ask of a vacancy. Perfectly good openings get turned down for not fitting the story. Most working lives only acquire their plot afterwards, in the retelling.
         tryThisMonth: For one week, you might jot down a single word each evening for the part of the day when you felt most useful. Resist interpreting as you go. On the seventh day, read the words in a row, as though a stranger had left them, and see whether they point somewhere.
         question: What do you already know about your next step that more thinking will not change?
       independent:
         strength: The usual order of doing things has perhaps always struck you as one suggestion among several. You can turn down something that everyone agrees is a marvellous chance and sleep perfectly well. Your idea of success was drawn at home, to your own measurements, and it probably has a lot of unclaimed hours in it.
-        blindSpot: A road can be crowded because it goes somewhere good. You might rule out a direction mainly because it was recommended, then spend a year cutting through brambles alongside it. Steering away from other people is still, in its way, steering by them.
-        tryThisMonth: You could think back to one suggestion about your future that you waved away, and imagine having come up with it yourself in the bath. Give it three minutes under your own name. It may be just as wrong as before, in which case you have the pleasure of rejecting it twice.
+        blindSpot: You may treat knowing people as a slightly shabby way of getting on, and prefer to let the work speak. Unfortunately work has a very small voice. Openings get mentioned over lunches that you skipped, and go to somebody less able who was simply easier to think of.
+        tryThisMonth: You could write three lines to someone whose work you respect, saying what you are making at the moment and asking for nothing. There is no need to call it networking, or to meet. It only puts you on one other person’s map, at a spot that you chose yourself.
         question: Where would you be heading if nobody had ever told you where to go?
       generous:
         strength: Getting somewhere seems to interest you mostly as a way of holding the gate. You forward the opening, make the introduction, and write out what you wish you had been told. Over the years this builds something that no list of achievements shows, a scattering of people who got their start from you.
@@ -101,23 +101,23 @@ sets:
         tryThisMonth: Just once, when a group falls silent and you feel the plan rising in your throat, you might count slowly to ten. It will feel like a week. Notice who speaks at around eight, and what they say, because that person may have been reaching eight for a long time.
         question: Who might pick up the hat if you left it lying there a little longer?
       tender:
-        strength: You seem to follow a second meeting underneath the first, the one made of glances and unfinished sentences. You know who was stung and who is out of their depth, and you find them afterwards by the coats. People admit mistakes to you early, while they are small, which saves more projects than anyone records.
+        strength: You seem to follow a second meeting underneath the first, the one made of glances and unfinished sentences. You know who was stung and who is out of their depth, and you find them afterwards on the stairs. People admit mistakes to you early, while they are small, which saves more projects than anyone records.
         blindSpot: By the time you have cushioned a hard message, there may be no message left inside. The other person goes off cheered, and you stay behind to redo their part yourself. They lose the chance to get better, and you lose an evening.
         tryThisMonth: If there is something you have been softening for a while, you could write it down in twelve words or fewer, with no “just” and no “sorry”. Sending it is entirely optional. Read it as though it were addressed to you, and ask whether you would sooner have been told.
         question: Who might feel trusted, more than hurt, if you told them plainly?
       playful:
-        strength: When a room has gone stiff with effort, you tend to be the one who lets the air back in. You offer the terrible idea that makes it safe to suggest a decent one. People who have laughed together will own up to being confused, so your nonsense often marks the moment when real work begins.
+        strength: When a room has gone stiff with effort, you tend to be the one who lets the air back in. You say what the diagram looks like, and someone has to remove their glasses. People who have laughed together will own up to being confused, so your nonsense often marks the moment when real work begins.
         blindSpot: Once a group has cast you as the light relief, it can miss the moments when you mean it. Your sharpest observation may get a laugh and no action, then be adopted ten minutes later when someone repeats it with a straight face.
         tryThisMonth: Perhaps pick one point that you care about and deliver it completely unwrapped, beginning with “I mean this one”. Coming from you, the plainness is likely to be as startling as a cymbal. You can go back to being entertaining immediately afterwards, and see what has shifted in the meantime.
         question: What have you said as a joke that you wish the group had acted on?
       reflective:
-        strength: You might be the one who, forty minutes in, describes what everybody has actually been arguing about. Even from inside a group you can see its shape, including who defers to whom and which subject keeps being stepped round. When you do speak, people tend to put down their cups.
+        strength: You might be the one who, forty minutes in, says in two sentences what has been decided and what has not. Even from inside a group you can see its shape, including the assumption that every plan on the table depends on. When you do speak, people tend to put down their cups.
         blindSpot: Your best contribution sometimes arrives on the stairs, an hour after the decision. Since the moment has passed, you may keep it. The others then take your silence for consent or lack of interest, and never learn how closely you were following.
-        tryThisMonth: The next time the right thought turns up late, you might send it anyway, opening with “I kept thinking about this”. Two lines will do. Decisions are often much softer the following morning than they looked in the room, and people are rarely sorry to have been thought about overnight.
+        tryThisMonth: Before the next discussion that matters, you might ask what is going to be decided, and have your thought on the stairs the day before. Bring it on a card, two lines at most, and spend it in the first ten minutes. See how it feels to be the one whom everybody else is responding to.
         question: What have you noticed about your group that nobody in it has heard yet?
       independent:
         strength: You seem able to sit in a roomful of nodding without joining in. You can like people very much and still think that their plan is wrong, which makes your agreement worth having. Handed a whole piece of a shared effort, you take it away, need no chasing, and return with it done.
-        blindSpot: From outside, someone working beautifully alone looks identical to someone who has forgotten. You may go silent for days and be puzzled by the worried messages. When you do come back, your finished piece sometimes fits a plan that the others changed on Tuesday.
+        blindSpot: From outside, someone working beautifully alone looks identical to someone who has forgotten. You may go silent for days and be puzzled by the worried messages. When you do come back, your finished piece sometimes fits a plan that the others have since changed.
         tryThisMonth: You might try sending one unrequested line from the middle of a task, saying where you have got to and when you expect to surface. Think of it as a light left on in the caravan. It could earn you more undisturbed time than any closed door has managed.
         question: What is one thing you could only make with other people in the room?
       generous:

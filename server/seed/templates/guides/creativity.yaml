@@ -2,9 +2,9 @@ sets:
   - index: 1
     traits:
       steady:
-        strength: You seem able to begin without being in the mood. The bare wall, the empty document and the bag of flour get the same treatment, which is a cleared surface and a first small step. Ideas tend to join you about twenty minutes in, once they can see that you are going ahead regardless.
+        strength: Blankness does not seem to impress you. The bare wall, the empty document and the bag of flour get the same treatment, which is a cleared surface and a first small step. By the time everything is laid out and the edges are taped, the frightening part has somehow gone by.
         blindSpot: Your first step is so dependable that it may always be the same step. You reach for the usual pan or the usual opening line, and by then half the decisions have been taken. Some ideas never reach you because they would have needed a different beginning.
-        tryThisMonth: You could take something that you make often and start it from the wrong end. Choose the pudding before the main course, or write the last line of the message first. Keep your usual hour and your usual chair, so that only one thing has moved, and see how far the difference travels.
+        tryThisMonth: You could let somebody else choose your first ingredient, colour or opening word, and then proceed exactly as you always do. Keep your usual hour and your usual chair, so that only one thing has moved. It may be interesting to see how far the difference travels before your habits catch up with it.
         question: Which of your methods began as a guess that you have never gone back to?
       curious:
         strength: Ideas seem to reach you through the stuff itself. An unfamiliar vegetable, an offcut or a button on the screen that you have never pressed is enough to set you going. You rarely face a truly blank page, because within a minute you are wondering what this particular page would do if it got wet.
@@ -33,33 +33,33 @@ sets:
         question: Which thing have you made so often in your head that it feels almost used?
       independent:
         strength: You probably start making something when the available versions annoy you. No shop has the right shelf and no card says the right thing, so you do it yourself, without first checking how it is usually done. The result fits your life exactly, and often has a feature that the experts never thought of.
-        blindSpot: Skipping the instructions means paying full price for every lesson. You may spend three evenings arriving at something that is on page one of any beginner’s book, and have little energy left for the part that really was new and that only you could have done.
+        blindSpot: An idea can be spoiled for you by the news that somebody has had it already. One glimpse of a similar thing in a shop window, and yours goes in the drawer. It would have come out quite differently, as everything you make does.
         tryThisMonth: As a sort of holiday, you might copy something exactly. Follow one recipe, pattern or folded paper frog to the letter, and jot down each place where you itch to depart from it. The list could turn out to be the clearest description of your own style that you have ever seen.
         question: What have you made simply because nobody else was ever going to get it right?
       generous:
         strength: Once you know who it is for, the ideas apparently start by themselves. A neighbour’s birthday or a child’s need to be a lobster by Friday brings out resources you never knew were there. The person supplies the colours, the size and the deadline, and you are spared the misery of unlimited choice.
         blindSpot: With no occasion in view, you may conclude that you have no ideas. A free afternoon and good materials can make you oddly shifty, until you think of someone who could do with something. Whatever you would make for no reason has had very few chances to speak.
-        tryThisMonth: You might put in a request to yourself, in writing, as though from a neighbour whom you like. Say what this person would love, which colours they cannot stand and when they need it by. Then fill the order with your normal care, and resist finding it a more deserving home afterwards.
+        tryThisMonth: You might make something that could not possibly be given to anyone. Let it be the wrong size for every person you know, or in a colour that only you can stand. Five minutes and some scraps would be enough. When a deserving home suggests itself anyway, make the thing a little odder until the danger passes.
         question: What would you paint first if the whole town were away for the week?
   - index: 2
     traits:
       steady:
         strength: When people make something together, you are likely to be the part that holds still. You remember what was agreed last time and do your bit the way you said you would. Wilder contributors can go a long way out because of this, much as a soloist can when the bass is sound.
-        blindSpot: Once you have learned your part, a better idea from somebody else can feel like vandalism. You may defend Tuesday’s version simply because you have already practised it. The others hear a verdict on their suggestion, when what you really mind is the waste.
+        blindSpot: Once you have learned your part, a better idea from somebody else can feel like vandalism. You may defend last week’s version simply because you have already practised it. The others hear a verdict on their suggestion, when what you really mind is the waste.
         tryThisMonth: Next time a shared plan gets changed halfway, you could ask for one full try of the new way before giving any opinion. Put the same care into it that you gave the old one. You may find that most of your practice comes along with you, having been in your hands all the time.
         question: If someone else kept the beat for once, what would you play over it?
       curious:
-        strength: Other people’s brilliance seems to make you hungry where it might make you glum. You taste something wonderful and are soon at the kitchen door, asking what the sour note was. Tricks collected in this way, from cooks and plumbers and songs, meet in your head and produce offspring that resemble none of them.
+        strength: Other people’s brilliance seems to make you hungry where it might make you glum. You taste something wonderful and are soon at the kitchen door, asking what the sour note was. Tricks collected in this way, from cooks and signwriters and songs, meet in your head and produce offspring that resemble none of them.
         blindSpot: You take on a new influence so thoroughly that your own accent can vanish for weeks. Whatever you last admired is all over what you make. People working with you may just have adjusted to one enthusiasm when you come in carrying the next.
         tryThisMonth: You might lay out five things that you made in different phases, or photographs of them, and ask somebody what they have in common. You will be tempted to explain the differences. Let them talk, because the feature that survived every one of your enthusiasms is probably the sound of you.
         question: Whose way of doing things have you borrowed, and what did you change without noticing?
       bold:
         strength: In a room full of people saying that they are easy either way, you tend to propose something. It is definite, slightly too much and possible to picture. Even when it gets voted down, everyone suddenly knows what they think, and the party or the poster ends up with a character it would have lacked.
-        blindSpot: An idea delivered at your volume can sound like a decision. You may have meant it as an opening offer and be longing for someone to top it. Meanwhile a better one, held by a person who needed a run-up, goes home in their pocket.
-        tryThisMonth: In the next thing you plan with others, you could spend your nerve on a suggestion that is not yours. Wait for one that is mumbled or withdrawn, and back it as loudly as you would your own. Notice what it turns into with a brass section behind it.
+        blindSpot: Your part may be so strongly flavoured that nobody can taste the others. What was meant as a joint effort comes out looking like one of yours, with assistants. Somebody spent all week on a delicate bit for the flute, and it did technically get played.
+        tryThisMonth: In the next thing you make with others, you could take the background on purpose. Paint the sky, cook the rice or hold the one long note, and do it with your whole heart. It may turn out that a ground laid by you makes everybody else look braver, which is a large effect in its way.
         question: When did somebody last change your idea for the better, and did they find out?
       tender:
-        strength: People seem to show you things that they have shown nobody else. You know what it costs to say “I made this”, and you look for the place where they meant it most. Your own offerings work in the same way, going past an audience’s opinions and reaching one listener under the ribs.
+        strength: People seem to show you things that they have shown nobody else. You know what it costs to say “I made this”, and you look for the place where they meant it most. Your own offerings work in the same way, going past an audience’s opinions and landing squarely on one listener.
         blindSpot: When your turn comes to be heard, you may get in first with the apologies. It is a bit dry, you rushed it, they really do not have to finish it. People obligingly look where you point, and miss the thing they would otherwise have loved.
         tryThisMonth: Once this month, you might put something that you made in front of a kind person and say only “Here.” Hold a mug if your hands need an occupation. The few seconds before they speak will be uncomfortable, but whatever comes after them will be about the thing itself, and you can believe it.
         question: Who is the one listener you have in mind, even when the room is full?
@@ -70,7 +70,7 @@ sets:
         question: Which of your joke suggestions do you still think would really have worked?
       reflective:
         strength: While everyone else is playing, you appear to be listening to the whole band. You notice that two suggestions are secretly the same, or that the evening being planned has three beginnings and no middle. Your one remark, made late, is often what turns a pile of contributions into a piece.
-        blindSpot: Making things up together goes quickly, and your best offer may be ready just after the tune has moved on. So you keep it, and appear to have had none. Others can even take your thoughtful face for a poor review and start playing more cautiously.
+        blindSpot: What you offer in a group may be mostly subtraction. You are right that the second verse could go, and the bunting too, but the others notice that you have not yet risked a verse yourself. They can start playing more cautiously whenever you look thoughtful.
         tryThisMonth: You might try handing over an idea while it is still only a direction. “Something to do with lanterns” is enough, said at the moment when it occurs to you. Other people will get it wrong in several ways, and you may enjoy having those to think about on the way home.
         question: What did you nearly suggest last time, and is it really too late?
       independent:
@@ -80,21 +80,21 @@ sets:
         question: Whose interference has ever made something of yours more like you?
       generous:
         strength: You seem to have an accompanist’s ear. You can tell what somebody is reaching for and supply the thing that makes it work, whether that is a rhyme, a trestle table or the right word of praise. People come away from making something with you convinced that they have more talent than they had realised.
-        blindSpot: Wanting everyone’s bit to be included, you can end up with a concert four hours long. The menu has two lasagnes and the card has nine typefaces. Somewhere in there was a lovely simple thing, which you could see and did not like to insist on.
+        blindSpot: Wanting everyone’s bit to be included, you can end up with a concert four hours long. The menu has two lasagnes and the card has five typefaces. Somewhere in there was a lovely simple thing, which you could see and did not like to insist on.
         tryThisMonth: In one shared effort, you might claim a small part as wholly yours and say so at the outset. It could be the opening song or the look of the table. Take no requests for it. Those you usually accompany may be delighted to learn at last what you sound like.
-        question: Which idea of yours is now going about under somebody else’s name?
+        question: What would you play if the rest of the band offered to follow you?
   - index: 3
     traits:
       steady:
         strength: You probably own very few half-knitted sleeves. When the shine goes off an idea, somewhere around the middle, you regard that as a stage like any other and keep adding rows. As a result you know something that more excitable makers never learn, which is that the liking generally comes back near the end.
         blindSpot: The wish to reach the end can outlive the reason for going there. You may have known since the second evening that the design was wrong, and completed it beautifully anyway. Unpicking would have felt like going backwards, though it was the shorter road.
-        tryThisMonth: Halfway through whatever you make next, you might schedule an interval, with a drink and a proper sit-down. Ask whether you would begin this same thing today, knowing what you now know. If the answer is nearly, alter one part before going on. The interval can count as progress, since it was on the list.
+        tryThisMonth: Halfway through whatever you make next, you might schedule an interval, with a drink and a proper sit-down. Prop the thing up and look at it in a mirror, where it will seem to be somebody else’s. Then alter one part. The interval can count as progress, since it was on the list.
         question: What did you finish faithfully that had been asking to turn into something else?
       curious:
         strength: A thing going wrong seems to renew your interest in it. The sunken cake and the paragraph that will not lie flat both have causes, and you cut them open quite cheerfully to look. Criticism gets similar treatment, so that people who came to find fault end up being asked for more detail.
         blindSpot: There is always another version to try, and so nothing is ever quite the final one. You may alter something that was already right, purely because you had not yet seen it the other way. The best draft is sometimes three drafts back, and was not kept.
-        tryThisMonth: You might treat finishing as a material that you have not tested yet. Pick something that is nine-tenths done, take it through the last dull tenth and write down whatever surprises you. Hems, titles and final coats have their own odd physics, and for you this may be largely unexplored country.
-        question: Which abandoned experiment still has something to tell you in its last five minutes?
+        tryThisMonth: You might keep a specimen. The next time something you are making pleases you, photograph it or put a spoonful aside before trying anything further. Then experiment as wildly as you like. At the end, set the last version beside the saved one, and you will have the rare luxury of being able to go back.
+        question: Which of your earlier versions do you sometimes suspect was the right one?
       bold:
         strength: You seem able to cut. Where others tinker round a problem for weeks, you take out the whole first page or saw the legs down, and the thing can suddenly breathe. You can also say “done” and let people see it, which is why so much of what you make gets out of the house.
         blindSpot: Drastic remedies are so satisfying that you may use them on minor complaints. Something that needed ten minutes with fine sandpaper gets scrapped at midnight and begun again. A fair amount of very nearly excellent work has probably left your home in a bin bag.
@@ -102,9 +102,9 @@ sets:
         question: What did you throw away that you would now like another look at?
       tender:
         strength: You tend to revise the way a good gardener prunes, with a feeling for what the thing is trying to do. If it leans away from your plan, you let it. The wobble that a stricter maker would correct gets left in, and it frequently turns out to be the place where people fall for it.
-        blindSpot: A remark about something you made may go in as a remark about you. Nine people are delighted, one finds it a little long, and it is the tenth whom you can quote years later. Some things perhaps stay unfinished because nobody can review them there.
+        blindSpot: You may stop just short of the end because you cannot bear to be parted from the thing. While one sleeve remains to be sewn, it is still company, and still safe. Some of your best work is perhaps being kept at home with a slight cold.
         tryThisMonth: Before you next show anything, you might write down the one part that you love and would keep whatever anyone said. Put the note in your pocket. Then ask a single narrow question, such as whether the ending is clear, so that the answer has somewhere to land other than on you.
-        question: Whose passing comment are you still steering around, and would they even remember it?
+        question: Which nearly finished thing would you miss most if it were done?
       playful:
         strength: Being stuck rarely holds you for long, because you are willing to cheat. The cracked cake becomes a trifle, the stain gets a pocket sewn over it and the speech with no ending turns into a quiz. What began as a way out is quite often better than the thing you were supposed to be making.
         blindSpot: A twist can get you out of an ending that you were close to earning. Just as the thing starts to ask for something heartfelt or laborious, down comes a comic curtain. Everybody claps, and only you know that there was another act in it.

@@ -8,12 +8,12 @@ sets:
         question: Which familiar face would you miss if it stopped appearing, and do they know you?
       curious:
         strength: You do not seem to require anything in common. Someone forty years older, who mends lifts and has never heard of your favourite band, strikes you as an excellent prospect. While others search a room for people like themselves, you have the whole train to pick from, and your friendships may be wonderfully hard to explain.
-        blindSpot: The first conversation is your favourite, and the fourth has to compete with somebody else’s first. A person who was the most fascinating thing in your world on Tuesday may assume that a friendship has begun, while you have already moved along to the next carriage.
-        tryThisMonth: Think of a person whose life story you got in one sitting, and consider going back for an entirely uneventful hour. A walk to the shops would do. With the big revelations used up, you could discover what they are like when they have nothing to report, which is how friends spend most of their time.
+        blindSpot: You can leave a new acquaintance knowing all about their divorce and their thesis, and without their number. The conversation felt complete, so it did not occur to you to arrange another. Some excellent friends may have got off at their stops like that.
+        tryThisMonth: When a chance conversation next turns out well, you could leave one question unasked on purpose, and say so. “I want to hear about the lighthouse, but that needs a whole coffee” is an invitation that few people mind. You would have a loose end to look forward to, and they would have a reason to reappear.
         question: Who fascinated you once and never got a second conversation out of you?
       bold:
         strength: Most adults have no idea how to say “shall we be friends?”, and you more or less just say it. A good chat in a queue ends with you holding out your phone. A surprising number of the people in it may have liked you from afar and would have done nothing about it, ever.
-        blindSpot: Since you always get there first, you seldom learn who would have come to find you. It can leave a small doubt under even your good friendships. And a slower person, swept into three plans in a fortnight, may never have had the chance to choose you back.
+        blindSpot: You can promote someone to close friend before they know that they have applied. A slower person, swept into three plans in a fortnight, may start inventing dentists. They like you very much, and had been hoping to do so gradually.
         tryThisMonth: After your next good first meeting, you might hand over the timetable. Say that you would love to do it again and that the choosing is theirs, then let it take as long as it takes. You could end up at a bird hide or a launderette café, somewhere you would never have thought to drag them.
         question: What is it like for you on the rare occasions when somebody else asks first?
       tender:
@@ -28,7 +28,7 @@ sets:
         question: What would a new friend learn about you on a day when you felt unfunny?
       reflective:
         strength: However well a first meeting goes, part of you probably reserves judgement. You enjoy the charm, then wait to see what the person is like when the train is late. It means that you have few false starts, and often end up with the excellent, unshowy one whom everybody else overlooked.
-        blindSpot: From outside, your growing fondness looks exactly like someone gazing out of a window. You may have spent six weeks coming to the view that a person is wonderful, while they have spent the same six weeks concluding that you cannot stand them.
+        blindSpot: You can take so long to be sure of someone that the occasion for knowing them runs out. The course ends or they move desks, a week before you would have suggested lunch. Several people have passed all your tests without ever learning that they were entered.
         tryThisMonth: The reply you think of on the way home is often your best, and it is allowed to arrive late. Once this month you might send it to a person you hardly know, beginning “I kept thinking about what you said.” Very few people have ever had that message and been sorry.
         question: Who have you privately decided you like, without giving them any way to tell?
       independent:
@@ -47,7 +47,7 @@ sets:
         strength: Every group has a chat full of “soon, definitely”, and yours may be the message with three possible dates in it. You know who has the tickets and when the last bus goes. The others get to feel that good times just happen to them, which is the mark of your work done well.
         blindSpot: When five people drop your plan for a whim, it can feel as though they have dropped you. You probably say “no, that’s fine” and then mention the original booking twice over lunch. They rarely guess that the arrangements were your way of being fond of them.
         tryThisMonth: For one outing, you might go as a passenger. Let somebody else pick the place, and resist looking up whether it is open. It could well go slightly wrong, and you would get to see what your friends are like when they have to find the way, and what you are like with your hands free.
-        question: What do you imagine would happen to the group if you stopped booking things?
+        question: Which outing did you enjoy most, and were you holding the tickets that day?
       curious:
         strength: Groups tend to have the same conversation for years, and you seem to be how yours escapes. You ask the funny one a serious question, or the sensible one about their tattoo, and suddenly the whole table is leaning in. Friends who thought they knew each other keep being reintroduced because you are there.
         blindSpot: You often end up knowing everyone’s side of everything, and an interesting fact is hard to sit on. A question asked across the table in pure fascination can open a subject that its owner had meant for you alone, or had not meant to open at all.
@@ -55,13 +55,13 @@ sets:
         question: Which of your friends has been playing a part in the group that no longer fits?
       bold:
         strength: Six polite people can stand on a pavement until every kitchen in town has closed. You are probably the one who says “this one” and opens the door. The same nerve serves when a joke has gone too far or somebody is being talked over, and the others may count on it more than they admit.
-        blindSpot: Your suggestions come out sounding like decisions, so you may hear agreement where there was only a lack of time. One of your friends has possibly been up several hills, in several kinds of weather, without ever having liked hills or found the moment to say so.
-        tryThisMonth: When the next “what shall we do?” comes round, you could lend your voice to someone else’s wish. Ask the mildest person beforehand what they would really like, then propose it with all your usual conviction and give them the credit. You might enjoy finding out that your engine pulls just as well in another direction.
+        blindSpot: Your enthusiasm is a hard thing to disappoint, and people who love you may prefer not to try. One of your friends has possibly been up several hills, in several kinds of weather, without ever having liked hills or found the moment to say so.
+        tryThisMonth: You could ask each of your friends, separately, which of your famous outings they would least like to repeat. Promise immunity and keep the promise. There may be one that nobody enjoyed, and you might also find that the person who complained loudest on the day has the photograph on their fridge.
         question: When did a friend last talk you out of something, and how hard was it?
       tender:
-        strength: You seem to keep a running count of who has not spoken lately. When a story gets trampled, you are the one who says “you were telling us about the ferry”, and when the path narrows you drop back beside whoever is left over. A group with you in it has very few outsiders.
-        blindSpot: Two friends snap at each other over breakfast, forget it by ten, and you are still carrying it at dusk. Watching everybody’s mood is a full day’s work. You may come home from a weekend that the others found blissful and need a lie-down.
-        tryThisMonth: At one gathering, you might give yourself half an hour off watch. Choose the person you most enjoy, sit where you cannot see the rest, and let any small sulks look after themselves. Afterwards you could check how many needed you, and how many had simply blown out to sea on their own.
+        strength: Very little goes to waste in a conversation that you are part of. When a story gets trampled, you are the one who says “you were telling us about the ferry”, and when the path narrows you drop back beside whoever is left over. A group with you in it has very few outsiders.
+        blindSpot: You may be unable to leave anybody out, even when the occasion was meant for three. One invitation leads to another, for fear of a hurt look, until the easy supper you wanted has fourteen people at it and you are on a stool.
+        tryThisMonth: You might arrange one outing with only the people you most feel like seeing, and offer nobody an explanation. Two would be plenty. Afterwards you could check how many of the others were wounded, and how many had spent that same evening happily at something to which they had not invited you.
         question: Who in your circle notices when you are the one who has gone silent?
       playful:
         strength: The barbecue is under water, the last bus has gone, and five people are about to start blaming each other. This may be your finest hour. You open the awards ceremony for worst sandwich, and a day that could have damaged the group becomes the one that it talks about for years.
@@ -69,8 +69,8 @@ sets:
         tryThisMonth: You could review the repertoire. Choose the oldest joke that has a friend as its subject and ask them, away from the audience, whether it still earns its keep. If they would like it retired, a small funeral might be in order, and you may find them a more flattering legend to be going on with.
         question: Who takes over the entertainment when you arrive tired, and do you let them?
       reflective:
-        strength: You are in the group and also slightly above it, like a gull. From there you can see that the row about the tent is really about who was asked last. Friends tend to find you afterwards, over the drying-up, to learn what just happened, and your account is usually fair to everyone in it.
-        blindSpot: By the time you have worked out what you think, the talk is three subjects further on and the decision has been made. You let it go, again. The others may believe you have no preferences, while you slowly gather evidence that nobody consults you.
+        strength: You are in the group and also slightly above it, like a gull. From there you can see what each person is for, and that the one who seems to add least is the one without whom it never works. When somebody doubts their place, you can say what goes missing when they stay at home.
+        blindSpot: An evening of pure chatter can leave you privately disappointed, as though the real meeting had been postponed again. You may keep trying to lower the talk to a depth where the others cannot stand. For some of them, the two hours about crisps were the closeness.
         tryThisMonth: Some evening when you catch yourself thinking how much you like these people, you might say it there and then, unpolished, with your mouth half full. Ordinarily that thought goes home with you and nobody hears it. It could be interesting to see what a table does when its observer files a live report.
         question: What have you understood about your friends that they might be glad to hear?
       independent:
@@ -81,17 +81,17 @@ sets:
       generous:
         strength: Somebody brought plasters, a second towel and the crisps that only one person likes, and it was probably you. You seem to think in portions of five. Around you the counting of turns and shares tends to die down, and friends who are careful elsewhere find themselves passing things along the table too.
         blindSpot: Whatever you do twice becomes yours, and a group learns fast. Capable adults may have lost the power to find a tea towel when you are about. By the Thursday of any holiday you are banging pans, and they are honestly astonished, having been told all week to sit.
-        tryThisMonth: The next time a friend asks whether there is anything they can do, you might have an answer ready. Hand over the salad, the whole salad, and go and sit in the good chair while they make it wrongly. Some of them may have been waiting a long while to be let into the kitchen.
-        question: How much of the last get-together did you spend sitting down with everyone?
+        tryThisMonth: For the next outing, you might pack for exactly one person and mention beforehand that you are doing so. Somebody will forget the corkscrew. You could then have the novel experience of watching your friends solve it, with a shoe, and of being offered half a sandwich by someone who is thrilled to have the chance.
+        question: Which of your jobs in the group did you ever actually apply for?
   - index: 3
     traits:
       steady:
         strength: Other people have friends from a time in their lives, and you just have friends. The card still goes out, through four changes of address, whether or not one came back. Someone who vanished for years can return without a speech, because at your end the friendship was never switched off.
         blindSpot: Length of service counts for so much with you that it can settle every other question. You may be giving your best Saturdays to someone you have not enjoyed since the old days, while a person you met three years ago still ranks as new and waits for a cancellation.
         tryThisMonth: With a friend you always meet in the same way, you could try one thing that neither of you has done before. It might be no more than the other side of the park. Old friendships live largely on stored material, and an hour of being beginners together may give you a story from this year to tell.
-        question: Which of your old friends would you choose again if you met them tomorrow?
+        question: Who still counts as a new friend, and how long have they been serving?
       curious:
-        strength: When an old friend takes up bell-ringing, changes their name or moves on to a boat, you want the tour. You seem to have no stake in their staying as you found them. That may make you the one person from the old days whom they can see without having to climb back into costume.
+        strength: When an old friend takes up wrestling, changes their name or moves on to a boat, you want the tour. You seem to have no stake in their staying as you found them. That may make you the one person from the old days whom they can see without having to climb back into costume.
         blindSpot: A friend whose news is that there is no news can feel like a disappointment to you, and may sense it. Same house, same dog, same everything. You might mistake a contented life for a finished story, and ring a little less often than you ring the ones in uproar.
         tryThisMonth: You could take your questions to the friend whose life has changed least. Ask what they know about their street, or their allotment, that only ten years in one spot could teach. There may be a great deal going on under that ice, and you are possibly the first person to have knelt down and looked.
         question: Whose last five years could you not describe, although you call them a close friend?
@@ -102,13 +102,13 @@ sets:
         question: Which old friend gets your opinions these days before you have heard their news?
       tender:
         strength: You tend to remember the dates that are not on anyone’s calendar, like the week a friend lost their father or the month they always find hard. Years after everyone else has stopped asking, a line arrives from you. With you, people never have to explain the background, because you are still holding it.
-        blindSpot: Ordinary drift can reach you as a verdict. A friend gets busy, two messages go unanswered, and you start searching the last conversation for what you did. Then you withdraw so as not to be a nuisance, and they look up months later wondering where you went.
+        blindSpot: Ordinary drift can reach you as a verdict. A friend has a baby or a new crowd, and you feel yourself being moved to a smaller room. Then you withdraw so as not to be a nuisance, and they look up months later wondering where you went.
         tryThisMonth: You could write to one friend who has drifted, skipping the paragraph where you apologise for bothering them. Mention something of theirs that you still do, such as their way of making toast. It asks for nothing and is easy to answer late, and they may have been thinking that you were the one who left.
         question: Whose silence have you been translating, and what else might it be saying?
       playful:
         strength: Reunions can begin like job interviews, until you use the old nickname. You seem able to find the ridiculous young person inside any respectable adult and get them out in under a minute. For friends who now spend all day being responsible, you may be the last place where that person is still expected.
         blindSpot: The old routines work so well that a whole evening can go by on them. You part with aching ribs, and hear a month later, from somebody else, what your friend had come meaning to tell you. There was perhaps never a gap long enough to put it in.
-        tryThisMonth: When you next see someone from way back, enjoy the greatest hits and then, on the walk to the bus, you might ask one plain question in your ordinary voice. Coming from you it will have the force of novelty. The laughing beforehand may turn out to have been exactly what made an honest answer possible.
+        tryThisMonth: When you next see someone from way back, enjoy the greatest hits and then, on the walk to the bus, you might say “now tell me the boring version”, and mean it. Fifty yards without a punchline would be enough. The laughing beforehand may turn out to have been exactly what made an honest answer possible.
         question: What has happened to you lately that your oldest friend has only heard as an anecdote?
       reflective:
         strength: You may be the archive of several people’s lives. You remember what a friend once wanted, and what they swore they could never do, and can produce it on the day they have just done it. Few presents compare with being shown the shape of your own story by someone who was watching.

@@ -32,7 +32,7 @@ sets:
         tryThisMonth: You might try sending a small boat ahead of the big one. When a message deserves real thought, reply straight away with a line such as “This meant a lot and I want to answer it properly.” Then take as long as you like, and see whether the thinking feels different with nobody left waiting.
         question: What have you said to someone so often in your head that you forget they never heard it?
       independent:
-        strength: Apparently you can care about someone without hearing from them by lunchtime. A fortnight’s silence does no damage at your end, and you pick up mid-sentence with no reproach in your voice. When you do write, people know that nothing prompted it except wanting to, which makes three lines from you go far.
+        strength: You seem able to miss someone and rather enjoy it. A few days apart gives you back the outline of them, which gets lost at close range, and you need no hourly proof that they still exist. When you do write, nothing prompted it except wanting to, which makes three lines from you go far.
         blindSpot: Your fondness keeps so well that you may forget other people’s needs topping up. While you are contentedly assuming that all is as it was, someone could be scrolling back to see who wrote first the last five times, and drawing conclusions.
         tryThisMonth: Next time you are enjoying being on your own, you could send one person a picture of the view. It needs no question and no plan to meet, so the afternoon stays yours. All it tells them is that they sometimes come along in your head, which may well be news.
         question: If every fond thought sent itself, whose phone would surprise them most?
@@ -49,15 +49,15 @@ sets:
         tryThisMonth: If you meet someone you take to, you could let them know one meeting earlier than feels natural. It can be as modest as “I hope you are here next week.” That promises nothing you have not checked, and it gives a slow, good thing the chance to have a second week at all.
         question: Who became dear to you so gradually that you cannot name the day?
       curious:
-        strength: Put beside a stranger, you seem to find the loose thread within minutes. They mention in passing that they once kept bees, and the weather is never discussed again. Being met like that is rare enough that people often leave your company a little taken with you, and rather more taken with themselves.
-        blindSpot: Your full attention can feel like a promise. Someone who has just told you things they never tell anyone may think a great closeness has begun, when you were simply having a fascinating Thursday. Seeing you equally absorbed in the next person can sting.
+        strength: Put beside a stranger, you seem to find the loose thread within minutes. They mention that they were once an extra in a film, and the weather is never discussed again. Being met like that is rare enough that people often leave your company a little taken with you, and rather more taken with themselves.
+        blindSpot: Your full attention can feel like a promise. Someone who has just told you things they never tell anyone may think a great closeness has begun, when you were simply having a fascinating evening. Seeing you equally absorbed in the next person can sting.
         tryThisMonth: You might go back for a second dance. Think of someone who told you something remarkable the only time you properly talked, and ask them how it turned out. First conversations are mostly people’s best-rehearsed material, so the follow-up could be where you hear something that they have never put into words before.
         question: What keeps you interested in a person once the mystery has been solved?
       bold:
         strength: When somebody catches your interest, your feet may know before you do. You cross the room, take the empty chair and suggest an actual day for that coffee. Plenty of people spend their lives hoping to be picked out of a crowd, and you give them the uncommon pleasure of being sure it happened.
         blindSpot: At your speed, it is possible to be devoted to someone you have not quite met. You fill the gaps with splendid guesses, and a month later the real person turns up, a little shorter on magic. They may feel blamed for a portrait they never sat for.
         tryThisMonth: For one gathering, you could see what happens when you stay where you are. Let the first ten minutes go by without choosing anybody, and notice who drifts over. There may be a kind of person you seldom meet, simply because you have always set off before they have gathered their nerve.
-        question: How does it feel to be chosen by someone you had not already picked?
+        question: Who turned out better than the person you first took them for?
       tender:
         strength: You may be the one who spots the guest holding their glass too tightly. Something in how you look at people tells them that the polished version is optional, and ten minutes later they are saying what sort of year it has really been. With you, closeness often starts in the corridor, beside the coats.
         blindSpot: You can be drawn to the sore place in a person before you know whether you enjoy the rest of them. Feeling for someone and liking them are easily confused at midnight. By the time you can tell which it was, they may be leaning on you.
@@ -76,7 +76,7 @@ sets:
       independent:
         strength: You seem to be in good company before you arrive. Because you could happily leave alone, you have no reason to laugh at a poor joke or pretend to love camping. Whoever meets you gets the accurate version from the first minute, and if you stay talking, they can take it as a real compliment.
         blindSpot: The moment you start to like someone may be the moment you check where the exits are. Leaving on a high keeps the evening perfect and keeps it yours. To the person left holding two drinks, it can look very much as though they bored you.
-        tryThisMonth: Some time when you are enjoying a person and feel the familiar tug towards the door, you could stay five more minutes, just to see what is in them. Or leave on schedule, and mention that they were the best part. Either way you still get your walk home, with the streets to yourself.
+        tryThisMonth: Some time when you are enjoying a person and feel the familiar tug towards the door, you could leave exactly on schedule, and mention on the way out that they were the best part. It stops your exit from being read as a review. You still get your walk home, with the streets to yourself.
         question: Whose company has ever felt as easy to you as being on your own?
       generous:
         strength: When you take to someone, you may start by making them look good. You set up their best story, introduce them by the thing they are proudest of and see that they have a chair. People tend to be wittier and better-looking around you, and only the sharp ones work out who is doing the lighting.
@@ -87,8 +87,8 @@ sets:
     traits:
       steady:
         strength: The long middle of a relationship, where others get restless, may be where you come into your own. You like knowing how the story ends and hearing it anyway. Even in a quarrel you still take out two mugs, so the people close to you learn that being cross and being gone are different things.
-        blindSpot: You can put up with something for so long that it starts to look like agreement. An arrangement that stopped suiting you years ago stays in the basket because it has always been there. The other person may be just as tired of it, and equally loyal.
-        tryThisMonth: With someone you have known for ages, you might hold a light-hearted review of one tradition. Ask whether they still like the usual café, or have been going for your sake. If it survives, you will both enjoy it more for having been chosen twice, and if it does not, there is a vacancy.
+        blindSpot: Peace may matter so much to you that you mistake it for happiness. As long as the two of you are not arguing, you see no reason to look over the side of the basket. Someone with a small, reasonable sadness may feel that it is not worth the disturbance.
+        tryThisMonth: With someone you have known for ages, you might hold a light-hearted review of one tradition. Ask whether they still like the usual café, or have been going for your sake. If it survives, you will both enjoy it more with the doubt cleared up, and if it does not, there is a vacancy.
         question: What are you still carrying for two that neither of you has looked at lately?
       curious:
         strength: To you, a familiar person may be a country with a largely unmapped interior. Years in, you can still turn from the sink and ask what they wanted to be at nine. This leaves the people you love free to change, since a new opinion is more likely to delight you than alarm you.

@@ -3,7 +3,7 @@ sets:
     traits:
       steady:
         strength: A good month does not seem to go to your head, or a thin one to your knees. You think in whole years, with the winter already pencilled in, and can get real pleasure from a cupboard with one spare of everything. Whatever amount you have, it tends to last longer in your hands.
-        blindSpot: The trouble with preparing for a rainy day is that there is always another one. You may have passed the point you once called enough without looking up, because the line moved as you approached it. Some of what you are keeping for best is going soft in the drawer.
+        blindSpot: A full shelf has a way of suggesting a second shelf. You may have passed the point you once called enough without looking up, because the line moved as you approached it. Some of what you are keeping for best is going soft in the drawer.
         tryThisMonth: You might look out one thing that you have been saving for an occasion, such as the good soap or the notebook too nice to write in. Start it on a day with nothing to recommend it. See whether you feel poorer afterwards, or whether it has only now become yours.
         question: How would you recognise the day that you have been putting things by for?
       curious:
@@ -14,7 +14,7 @@ sets:
       bold:
         strength: You appear to be on good terms with your own appetite. Asked what you would like from life, you give an answer with a size and a view, while others are still murmuring that they cannot complain. Wanting things so plainly means that you recognise luck on sight and get up to meet it.
         blindSpot: Having it may be your least favourite part. The thing you wanted for two years gets about a weekend of your attention before something higher up catches the light. People who helped hold the ladder can be left wondering when the picnic was supposed to be.
-        tryThisMonth: Perhaps write down three things in your present life that you once wanted badly. Go and stand next to one of them, if it can be stood next to, for as long as a kettle takes to boil. Let the person who did all that wanting have a proper look before you move on.
+        tryThisMonth: Perhaps write down three things in your present life that you once wanted badly. Go and stand next to one of them, if it can be stood next to, for two whole minutes by the clock. Let the person who did all that wanting have a proper look before you move on.
         question: Which of the things you reached for still tastes as good as it looked?
       tender:
         strength: What you have seems to come with names attached. You know whose pan that was, and who went without so that you could go on the school trip. This may be why a fairly ordinary kitchen can strike you, some evenings, as an almost embarrassing amount to have been given by other people.
@@ -27,13 +27,13 @@ sets:
         tryThisMonth: For fun, you could hide something you already have where you will come across it in three months. A teabag of the good sort in a winter pocket would do, with a rude note. It is a way of getting acquainted with your future self, who may prove to be excellent company.
         question: If next year’s you could join the party, what would they ask you to save them?
       reflective:
-        strength: You have probably given real thought to how much would do. Looking back over your happiest stretches, you may have noticed that they were seldom the best supplied, and drawn conclusions. So when envy calls, you tend to sit it down and ask what it has come about, which is often something other than money.
+        strength: You have probably given real thought to how much would do. Looking back over your happiest stretches, you may have noticed that they were seldom the best supplied, and drawn conclusions. So you have a line, where most people have only a direction, and can get the rare sensation of arriving at it.
         blindSpot: Few wishes survive one of your interviews. Questioned for long enough, nearly any desire will confess to being vanity or boredom, and so you send it away. You can end up with less than you would have enjoyed, and a very good explanation of why.
         tryThisMonth: You might let one small wish through without an interview. If you find yourself wanting the window seat, the long bath or the last of the jam, have it before the reasons have been heard. Any thinking can be done afterwards, when you will have some evidence to go on.
         question: What have you talked yourself out of wanting that keeps coming back anyway?
       independent:
         strength: Other people’s gardens do not seem to trouble you much. You can admire a friend’s new kitchen and go home to your own with your mood intact, because you are measuring something else, probably how much of the week is yours. Needing little, on your own terms, may be the wealth you take most pride in.
-        blindSpot: Doing without can become a point of honour. You may sit in a cold room feeling splendidly unbeholden while somebody who loves you has a spare heater in the loft. Since you never mention a lean patch until it is over, they only ever get to hear the anecdote.
+        blindSpot: Doing without can become a point of honour. You may sit in a cold room feeling splendidly unbeholden while somebody who loves you has a spare heater in the loft. They would be glad of the space, and you would be able to feel your feet.
         tryThisMonth: Should you find yourself short of something minor, like a stepladder or an egg, you could ask next door before working out how to manage without. Watch what it actually costs you. It may come to two minutes of conversation, and your life may still be entirely your own afterwards.
         question: Which things do you truly not want, and which would merely involve asking?
       generous:
@@ -55,7 +55,7 @@ sets:
         question: When you are hunting for something, how much do you want the hunt to end?
       bold:
         strength: You can probably say a number out loud without wrapping it in an apology. Asking whether that is the best they can do, or who is paying for what, costs you about as much as asking the time. Whole tables of politely suffering people have been released by your picking up the bill and reading it.
-        blindSpot: Your “let’s just do it” can carry a group further than some of its members can afford to go. Since you would speak up if it were too much, you take silence for agreement. Somebody may be living on toast next week because of your excellent idea.
+        blindSpot: Your “let’s just do it” can carry a group further than some of its members can afford to go. Hardly anyone can say “that is too dear for me” to a face so lit up. Somebody may be living on toast next week because of your excellent idea.
         tryThisMonth: When a plan is next being made, you might hold your suggestion until the least talkative person has offered theirs. Then back it with all your usual force, even if it is a flask on a bench. You could learn a good deal about what the people around you count as a comfortable evening.
         question: Who finds it hardest to tell you that something costs too much?
       tender:
@@ -69,7 +69,7 @@ sets:
         tryThisMonth: One idea is an imaginary spree. Walk down a street of shop windows with a friend, award yourselves one thing from each and defend your choices. On the way home, check how much of the usual fizz you got. It would be interesting to know which part of it ever needed a till.
         question: Which of your silly treasures is still funny, and what does it have that the others lacked?
       reflective:
-        strength: You tend to convert prices into a currency of your own. A jacket becomes so many early mornings, or the trip that it would replace. Then you go home and see whether you are still thinking about it on Thursday. As a result, you could probably give a good account of nearly everything you own.
+        strength: You tend to convert prices into a currency of your own. A jacket becomes so many early mornings, or the trip that it would replace. Then you go home and see whether you are still thinking about it next week. As a result, you could probably give a good account of nearly everything you own.
         blindSpot: Paying may not close the case for you. The hearing continues on the bus and reopens whenever you see the other one, in the other colour. A modest treat can be gone over so often that it is worn thin before you have had any use from it.
         tryThisMonth: You might choose one past purchase that you still argue with and deliver a final verdict. Say it aloud, in a sentence, including the words “with what I knew then”. If the matter comes up again in the shower, you can tell it that the court has risen and gone to lunch.
         question: What has deciding cost you lately, if you count the hours at a fair rate?
@@ -92,11 +92,11 @@ sets:
         question: What are you still guarding that stopped being in danger years ago?
       curious:
         strength: When money goes astray, you seem to get interested before you get upset. An odd line on a statement is a small mystery, and you will follow it through three departments and some hold music. Subjects that others keep in a locked room tend to lose their horror once you have been in with a torch.
-        blindSpot: Once you know why something went wrong, you may feel that it has been dealt with. The form that would put it right is far less gripping, and can lie on the table for a season. You are sometimes the leading authority on a leak that is still dripping.
-        tryThisMonth: If there is a solved mystery lying about in your life, you could give its dull last step five minutes. To keep yourself entertained, write down beforehand how long you expect it to take and how bad it will be out of ten. Then you will at least have a result to compare with the forecast.
-        question: Which of your puzzles have you solved completely and done nothing about?
+        blindSpot: Other people’s finances may interest you more than they would like. You only wondered how they manage that house on that job, and it came out as a question. What is a puzzle to you can be the thing that they lie awake over.
+        tryThisMonth: When you next wonder how somebody affords their life, you could try volunteering a figure of your own, a small and slightly embarrassing one. What you once paid for a lampshade would do. Then leave a gap. They may fill it or admire the lampshade, and either way you will have learned something.
+        question: Whose accounts would you most like to read, and what do you hope they would say?
       bold:
-        strength: A loss rarely seems to hold you for long. You open the envelope on the doormat, say the bad number aloud and are making a call within the minute. Perhaps your sense of safety lives in your ability to start again, which is one possession that cannot be left on a train.
+        strength: A loss rarely seems to hold you for long. You swear once, look at what is left and begin wondering aloud who might want a second-hand canoe. Perhaps your sense of safety lives in your ability to start again, which is one possession that cannot be left on a train.
         blindSpot: Because you bounce, you may forget that others land. A setback that you have turned into a good story by Friday can still be keeping somebody close to you awake. Their caution may look like a lack of faith, when they are simply the one who remembers the last time.
         tryThisMonth: You could ask a more careful person what makes them feel safe, and listen to the whole answer without offering to cure it. Find out where they learned it. You might come away with some respect for the bolted door, or at least with an idea of what they hear when you say it will be fine.
         question: The last time you shrugged off a loss, who was still thinking about it?
@@ -111,17 +111,17 @@ sets:
         tryThisMonth: Should there be a dreary message that you have been stepping round, you could open it in character. A butler would do, or a dragon going through her post. Read it aloud to the end in that voice. Nothing further is required, though most such documents are smaller once they have been performed.
         question: Which money story of yours has never had a funny version, and why not?
       reflective:
-        strength: You seem to know where your habits came from. When you catch yourself smoothing out used foil or hiding a price, you can usually name the kitchen in which you learned it. That gives you a moment’s choice that other people miss, and means that a mistake, once understood, rarely has to be made twice.
+        strength: When you catch yourself guarding something, you tend to ask what it is standing in for. The untouchable sum turns out to be a wish never to feel a certain way again. Having found that out, you can tell a real threat from an old fright, which is more than most dragons ever manage.
         blindSpot: Old losses may stay on your books long after everyone else has written them off. You can still state what that mistake cost, and what it would have come to by now. The lesson was learned in the first week, and the years since have all been revision.
         tryThisMonth: You might write a receipt for one old mistake. Put down what it cost and what you got for it, including anything you have known ever since. Add the date, mark it paid in full, and put it out with the recycling. Notice whether it is any quieter the next time you lie awake.
         question: Whose voice do you hear when something is wasted, and is it still right?
       independent:
-        strength: You seem clear about where your affairs stop and other people’s begin. You can turn down a request without a speech, and watch a friend do something unwise with their own money without feeling called upon. Possessions have a similarly light hold on you, as you probably know just how quickly you could pack.
+        strength: You are probably clear about where your affairs stop and other people’s begin. You can turn down a request without a speech, and watch a friend do something unwise with their own money without feeling called upon. Possessions have a similarly light hold on you, as you probably know just how quickly you could pack.
         blindSpot: Yours may be a cave with one key. Nobody else knows where anything is kept or whether you are worried, so any fright has to be had alone, at night, with no second opinion. Privacy of that quality can make a middling problem look enormous.
         tryThisMonth: Perhaps tell one trusted person one thing about you and money that involves no figures. It might be what you dread, or what you did with your first pocket money. You choose the item and when the subject closes. See whether the door swings any wider than you opened it.
         question: If you had to leave your key with somebody for a week, who would it be?
       generous:
-        strength: Keeping things may strike you as a temporary arrangement until the right person turns up. Your drill, your suitcase and your best pan have all seen more of the neighbourhood than you have. You appear to store your security in other people, trusting that a street where things get lent is the safest place to live.
+        strength: Keeping things may strike you as a temporary arrangement until the right person turns up. Anything that is only sitting there looks to you like a dog that wants walking. You appear to store your security in other people, trusting that a street where things get lent is the safest place to live.
         blindSpot: A yes can be out of your mouth before you have looked in the cupboard. You may also give a bucket to someone who carefully asked for a cup, and who knew they could return a cup. Now they owe more than they meant to, and cross the road.
         tryThisMonth: When the next request comes, you could try “let me look and tell you tonight”. Use the gap to find out what you can spare without wincing. Then, if it is a yes, give exactly what was asked for, and watch whether the other person seems disappointed or a little relieved.
         question: What is one thing you would like to keep, simply because you like having it?

@@ -8,32 +8,32 @@ sets:
         question: Which of your commitments would you take up today if it were offered new?
       curious:
         strength: Your sense of direction may work like an itch. A word on a plaque sends you to the library, the library sends you to a talk, and two years later it is a sizeable part of your life. You seldom have to hunt for a reason to get up, because yesterday generally left one unfinished.
-        blindSpot: Every door you pass looks as though it might be the one, so you may spend years in doorways. The kind of meaning that only arrives after the dull middle of something can keep missing you, since by then you have heard an interesting noise down the corridor.
+        blindSpot: Every door you pass looks as though it might be the one, so you may spend years in doorways. Asked what you care about, you give a reading list. It can be oddly hard for you to say “this matters” without adding that there is another school of thought.
         tryThisMonth: Perhaps write down the last six things that fascinated you, however unrelated, and show the list to someone who knows you. Ask what they think the six have in common. From inside it probably feels like wandering. Another person may see at a glance that you have been circling one subject since you were about twelve.
-        question: What have you kept coming back to, under a different name each time?
+        question: Which small question has taken you furthest from where you were standing?
       bold:
         strength: You probably find out what you care about by signing up for it. The form is sent and the ticket booked while the idea is still warm, and you learn in one weekend what a year of wondering could not have told you. Very little of your life is stored under “what if”.
         blindSpot: Setting off feels so much like purpose that you might use one as a substitute for the other. When a flat month comes, you reach for a departure. Some of the things you have left were possibly about a fortnight away from starting to mean something.
         tryThisMonth: When the urge for a fresh start next arrives, you might aim it at something you already have. Work out the most daring move available inside your present week, among the same people and streets. It could be asking for the harder part, or admitting how much you care. See whether your pulse can tell the difference.
         question: Of your big departures, which were towards something and which were only away?
       tender:
-        strength: What moves you may be a better map than any plan you have drawn. A stranger’s story on the radio stops you with the tea towel in your hand, and you know at once that it matters. Where others argue their way to their values, you seem to be told yours directly, somewhere under the ribs.
-        blindSpot: A needle as sensitive as yours swings towards whoever is standing nearest. After an evening with someone who badly wants something, you may go home wanting it too. It can take days alone to discover which of the longings in the house belong to you.
+        strength: What moves you may be a better map than any plan you have drawn. A stranger’s story on the radio stops you with the tea towel in your hand, and you know at once that it matters. Where others argue their way to their values, you seem to be told yours directly, and without being consulted.
+        blindSpot: A needle as sensitive as yours can swing to every sorrow on the horizon. You may care so much about so many things that choosing one feels like abandoning the rest. Some evenings go on aching for the whole world, with nothing left over for a corner of it.
         tryThisMonth: For a week or so, you could note each time your eyes prick at something that is none of your business. It might be a choir, a reunion at a station or an old dog being waited for. Read the notes together afterwards. They may turn out to be surprisingly specific about what you want more of.
-        question: What still moves you when there is nobody nearby to catch a feeling from?
+        question: If you could look after only one corner of the world, which would it be?
       playful:
         strength: Enjoyment seems to be how you tell a live road from a dead one. You joined for a laugh, stayed because the people were funny, and somehow ended up with a thing you love. Since you collect your reward as you go, a destination that falls through can never take the whole trip with it.
-        blindSpot: Saying that you are only in it for fun is an excellent safety net. If it comes to nothing, you never really tried. There may be one ambition that you have been passing off as a lark for so long that nobody has thought to help you with it.
+        blindSpot: The stretch of any road that is no fun at all can look to you like proof that it was the wrong road. So you may turn off just where everyone finds it dreary. Some deserts simply have a middle, with nothing amusing in it for miles.
         tryThisMonth: Think of the thing you always say you will do when you run away, be it the goat farm or the seaside puppet theatre. You might give it twenty minutes with a straight face. Which part of the joke is the part you mean? There may be an afternoon-sized version within a bus ride of your door.
         question: Which of your silly ideas would you be secretly sorry never to have tried?
       reflective:
-        strength: You tend to navigate by looking backwards, as rowers do. On a late bus you go over the year, notice which days had life in them, and draw a conclusion that alters the next one. It means your mistakes rarely need repeating, and that you can say why you live the way you do.
+        strength: You tend to navigate by looking backwards, as rowers do. On a late bus you go over the year, notice which days had life in them, and draw a conclusion that alters the next one. It means that you can say why you live the way you do, and that the reasons are recent.
         blindSpot: You may be waiting to understand a path fully before you set foot on it. Unfortunately most of the evidence is kept at the far end. A possibility can be considered so thoroughly, over so many baths, that it starts to feel like something you already did.
         tryThisMonth: You might pick one possibility that you have been turning over for a year and give it a single hour in the real world. Visit the place, or sit at the back of the meeting. Call it research, with no decision attached. At the very least, your next long think will have some new material to work on.
         question: Which way have you been leaning for so long that it counts as a direction?
       independent:
         strength: Watching everyone you know head the same way appears to exert very little pull on you. You can admire the announcement, sign the card and go home with your own plans undisturbed. As a result, most of what is in your life was picked by you, and you could say what each piece is doing there.
-        blindSpot: Always leaving the caravan is another way of being steered by it. If something you want happens to be popular, you may go off it on principle, and so miss a few ordinary satisfactions that are crowded for the simple reason that they are good.
+        blindSpot: A well-trodden road can put you off a perfectly good oasis. If something you want happens to be popular, you may go off it on principle, and so miss a few ordinary satisfactions that are crowded for the simple reason that they are good.
         tryThisMonth: Is there something thoroughly conventional that you have a sneaking wish to try? You could go along once, to the park run or the film that everyone is talking about, strictly as a private citizen. Judge it as you would if you had discovered it yourself. Liking it would commit you to nothing, and nobody has to be told.
         question: What would you still want if it suddenly became what everybody wanted?
       generous:
@@ -44,18 +44,18 @@ sets:
   - index: 2
     traits:
       steady:
-        strength: Time seems to be on your side, perhaps because you never ask it for much at once. Ten minutes of practice or one row of knitting is a respectable evening to you. You can work towards something that is years away without needing it to wave back, and so the slow things tend to become yours.
+        strength: You seem able to care about a day that is a long way off. A walnut seedling or a society’s centenary is a perfectly sensible object to you, and you can work towards it without needing it to wave back. Aims that are too slow for most people tend to become yours by default.
         blindSpot: Rare events are inconsiderate about timetables. When the eclipse or the last-minute invitation falls on your night for the laundry, you may sincerely feel that you are busy. Years kept in such good order can be strangely hard to tell apart when you look back.
         tryThisMonth: You might leave one evening this month marked only with a star, and spend it on whatever is happening that will not happen again. It could be a meteor shower or the closing night of a local shop. Your routine will be there in the morning, and you will have one date by which to remember the season.
         question: Which day from last year stands out, and was it one you had planned?
       curious:
-        strength: Waiting is rarely wasted on you. A delayed train becomes a chance to work out how the signals operate, and a year in which the big thing failed to happen still leaves you knowing about moss. Your life may feel longer than other people’s, simply because so much of it was noticed for the first time.
+        strength: Waiting is rarely wasted on you. You came for the comet, but the cloud proves interesting too, and a year in which the big thing failed to happen still leaves you knowing about moss. Your life may feel longer than other people’s, simply because so much of it was noticed for the first time.
         blindSpot: The list of things you will never get round to can spoil the one in your hand. Halfway through a marvel, you may already be looking up another. Some of your best moments were possibly spent reading about the moment, with the thing itself going on overhead.
-        tryThisMonth: Next time something astonishes you, you could leave it unexplained until the following day. Stay with the odd bird or the green light in the sky for as long as it lasts, with your phone in your pocket. The facts will be unchanged tomorrow, and you can compare what you saw with what you would have been told.
+        tryThisMonth: You could work out roughly how many more summers you might reasonably expect, and give just the next one a subject. Moths would do, or the river from its source to the sea. Everything else is excused until autumn. It may be a relief to find how large one thing gets when it has you to itself.
         question: If you could understand only one more thing properly, what would you pick?
       bold:
         strength: You appear to have really taken in the news that time runs out. It makes you the one who says “this year” when a group has been saying “sometime” for a decade, and who gets everybody to the coast. Several people may owe their favourite memory to your refusal to wait for a better weekend.
-        blindSpot: If only the peaks count, most of the calendar becomes a corridor. You might write off a whole season as nothing happening, when it held forty decent suppers and a friendship getting deeper. The sense of running late can follow you even into the good bits.
+        blindSpot: If only the peaks count, most of the calendar becomes a corridor. You might write off a whole season as nothing happening, when it held dozens of decent suppers and a friendship getting deeper. The sense of running late can follow you even into the good bits.
         tryThisMonth: One unremarkable evening, you might behave as though you had crossed the world to attend it. Give the walk home and the chopping of onions the attention you would give a volcano. This may be harder than anything on your list, which could be the attraction. Afterwards, see whether it has stuck in your memory like an event.
         question: What might you be in time for if you stopped feeling late?
       tender:
@@ -91,7 +91,7 @@ sets:
         tryThisMonth: On an ordinary walk, you might go through your regular duties and ask of each one who first handed it to you. There is no call to put anything down. Just notice which ones you would recognise as your own in a lost property office, and whether those happen to be the ones that feel lightest.
         question: How would you know, on the day, that you had climbed far enough?
       curious:
-        strength: You seem to treat the question of what you are for as fieldwork. You quiz the beekeeper and the night porter about their days, and have collected dozens of ways to live well. With so many specimens to hand, you are hard to convince that there is only one kind of success.
+        strength: You seem to treat the question of what you are for as fieldwork. You quiz the piano tuner and the night porter about their days, and have collected dozens of ways to live well. With so many specimens to hand, you are hard to convince that there is only one kind of success.
         blindSpot: You might find the thing that suits you and keep searching out of sheer momentum. Contentment offers so few clues to follow that it can be mistaken for boredom. A perfectly good answer may have been sitting in your kitchen for years, filed as a promising lead.
         tryThisMonth: For one week, you could suppose that the search is over and that your present life is the answer. Then investigate it as a visiting researcher would. What does this person evidently value, going by the shelves and the shoes? The findings may be odder and more coherent than anything you expected to discover elsewhere.
         question: If you had already found your thing, what would the evidence look like?
@@ -104,10 +104,10 @@ sets:
         strength: Your measure of a life seems to be how it felt to the people in it. At a leaving do you forget the list of achievements and remember who cried. This makes you a relief to anyone who believes they have not amounted to much, because you can tell them precisely what they have amounted to.
         blindSpot: You can feel the love inside other people’s plans for you, which makes the plans very hard to return. To spare a face from falling, you may have walked a good distance in the wrong direction, looking grateful, while they believed they were helping.
         tryThisMonth: Think of somebody whose hopes for you never quite fitted. In a note that you need not send, you could separate what they suggested from what they wished you, which was probably to be safe or glad. You may find that you have been granting the wish all along, by a route they did not know about.
-        question: Whose disappointment have you been avoiding, and are you sure it exists?
+        question: Which small kindness, done to you long ago, are you still trying to live up to?
       playful:
         strength: Grandeur does not seem to work on you. Shown an impressive life, you wonder whether anybody in it is having a nice time, and you can usually spot the one who is. That keeps you out of a great many races, and lets you count a good sandwich on a cold hill as a complete success.
-        blindSpot: If delight is your proof that life is worthwhile, a joyless month leaves you without papers. You may work harder and harder at being amusing, so that nobody guesses the music has stopped. The people who would gladly sit through the silence with you never get asked.
+        blindSpot: If delight is your proof that life is worthwhile, a joyless month leaves you without papers. You may decide that the whole enterprise has been a mistake, when it is only February. People with duller reasons for living can be better equipped for that part of the year.
         tryThisMonth: The next time a day falls flat, you might let it lie there. Tell one person that you are feeling a bit pointless, and resist doing the voice. See what the afternoon is like when nobody is rescuing it. There could be a low, plain sort of contentment underneath that you have generally been too entertaining to hear.
         question: What stays worth doing for you even on days when it is no fun?
       reflective:
@@ -116,12 +116,12 @@ sets:
         tryThisMonth: You could give the large questions an appointment, say Sunday morning with a decent breakfast, and ask them to wait when they call at other hours. Jot down any that turn up at midnight. By Sunday it may be clear which were real enquiries and which were only tiredness dressed up as philosophy.
         question: Which part of your life is going well without ever having been examined?
       independent:
-        strength: You seem to keep your own accounts of success, in a currency nobody else uses. A year that looks empty on paper may have been your best, for reasons involving a shed. Praise is pleasant but gets no vote, so you can be satisfied without waiting for the results to be announced.
+        strength: Your accounts of success are probably kept by you alone, in a currency nobody else uses. A year that looks empty on paper may have been your best, for reasons involving a shed. Praise is pleasant but gets no vote, so you can be satisfied without waiting for the results to be announced.
         blindSpot: Marking your own life leaves you nobody to ask for a second opinion. In a season when you lose faith in what you are doing, kind words from others bounce off, since you stopped counting them long ago. Your private standard may also be harsher than any you escaped.
         tryThisMonth: You might ask someone whose life you respect when they have seen you look most like yourself. Treat the reply as a sighting, which you remain free to doubt. They have had a view of your face that you have never had, and may mention an occasion that you had left out of the record entirely.
         question: Would you hold anyone else to the standard you have privately set yourself?
       generous:
-        strength: Other people’s summits seem to count towards your total. When someone you once helped with an application gets the letter, you are lit up for the rest of the day. It gives you many more chances of good news than one life could supply, and a kind of ambition that leaves nobody around you smaller.
-        blindSpot: Being needed may have become your evidence that you are allowed to be here. When someone you helped begins to manage, or a week in bed puts you out of service, the drop can be steep. You would never accept such terms on a friend’s behalf.
-        tryThisMonth: Perhaps spend an hour on something that is of no conceivable benefit to anybody. Skim stones, or learn a tune you will never perform. If you catch yourself planning who might like to hear about it, smile and carry on. It could be instructive to see how the world treats you while you are being no use at all.
-        question: Who do you treasure for no useful reason, and could that work both ways?
+        strength: Other people’s summits seem to count towards your total. When someone you once taught to swim crosses a lake, you are lit up for the rest of the day. It gives you many more chances of good news than one life could supply, and a kind of ambition that leaves nobody around you smaller.
+        blindSpot: You may find it hard to let anybody struggle up their own hill. Seeing the rucksack, you have it off their back before they can explain that carrying it was the point. Some people reach the top beside you feeling grateful, rested and obscurely robbed.
+        tryThisMonth: When someone near you is next making heavy weather of a thing that you could do in a minute, you might ask whether they would like help or company. If they say company, put your hands in your pockets and admire the view with them. Their face at the top could be a kind of thanks that you seldom get.
+        question: Who once did you the great favour of letting you manage by yourself?
