@@ -17,7 +17,6 @@ export const Switch: FC<SwitchProps> = ({label, isOn, onChange}) => {
       accessible
       // The native switch does not map `aria-label`.
       accessibilityLabel={label}
-      accessibilityState={{checked: isOn}}
       hitSlop={spacing.sm}
       color={palette.white}
       trackColor={{true: areaTones.purpose.main, false: colors.track}}
