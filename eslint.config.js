@@ -106,14 +106,12 @@ module.exports = defineConfig(
       'no-restricted-imports': [
         'error',
         {
-          paths: [
-            {
-              name: 'zod',
-              message:
-                'Import "zod/mini", so that the bundle holds one zod API.',
-            },
-          ],
           patterns: [
+            {
+              regex: '^zod(?!/v3$)',
+              message:
+                'Import "zod/v3". Every other entry point adds about 500 kB of bytecode.',
+            },
             {
               group: ['**/dev/**', '**/test/**', '**/server/**'],
               message:

@@ -9,7 +9,7 @@ export default defineConfig({
     // Metro does not tree-shake, so only the component schemas become runtime code.
     {
       name: 'zod',
-      compatibilityVersion: 'mini',
+      compatibilityVersion: 3,
       includeInEntry: true,
       requests: false,
       responses: false,

@@ -1,5 +1,5 @@
 import type {QueryClient} from '@tanstack/react-query';
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 
 import type {RecordStore} from '../../shared/lib/recordStore';
 

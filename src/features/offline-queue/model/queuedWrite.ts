@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 
 export const zQueuedWrite = z.object({
   /** Distinguishes a write from a later one that replaced it while it was being sent. */

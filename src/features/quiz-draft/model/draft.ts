@@ -1,5 +1,5 @@
 import {v4 as createUuid} from 'uuid';
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 
 import {
   zAnswer,

@@ -2,14 +2,14 @@ import {useMutation} from '@tanstack/react-query';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 
 import {useApi} from '../../../shared/api';
 import {useServices} from '../../../shared/services';
 import {SettingsRow, useShowSnackbar} from '../../../shared/ui';
 
 /** Keeps every field, including those that a newer server adds. */
-const zAnyObject = z.looseObject({});
+const zAnyObject = z.object({}).passthrough();
 
 export const ExportRow: FC = () => {
   const {t} = useTranslation();
