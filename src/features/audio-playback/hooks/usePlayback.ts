@@ -45,11 +45,13 @@ export function usePlayback(
     if (!isPlaying || isSeeking) {
       return;
     }
+    let hasStarted = false;
     const updateProgress = async (): Promise<void> => {
       const progress = await track.getProgress();
       if (progress.isPlaying) {
+        hasStarted = true;
         setPositionSeconds(progress.positionSeconds);
-      } else {
+      } else if (hasStarted) {
         // The system paused the track, for instance for a phone call.
         setIsPlaying(false);
       }
