@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {findPill, type SetRevision} from '../src/catalog/catalog.ts';
+import {getPill, type SetRevision} from '../src/catalog/catalog.ts';
 import type {Answer, PillId} from '../src/content/index.ts';
 import {requireValue} from '../src/content/require-value.ts';
 import type {Dependencies} from '../src/dependencies.ts';
@@ -75,20 +75,21 @@ async function createHistory(
     return;
   }
   for (const [playIndex, [pillId, setIndex]] of playedSets.entries()) {
-    const set = findPill(userContext.catalog, pillId)?.sets[setIndex - 1];
-    if (set) {
-      const time = new Date(
-        Date.now() - (playedSets.length - playIndex) * DAY_MS,
-      ).toISOString();
-      await submitAttempt(dependencies, userContext, randomUUID(), {
-        pillId,
-        setIndex,
-        setRevision: set.revision,
-        answers: createAnswers(set, playIndex),
-        startedAt: time,
-        submittedAt: time,
-      });
-    }
+    const set = requireValue(
+      getPill(userContext.catalog, pillId).sets[setIndex - 1],
+      `set ${setIndex} of pill ${pillId}`,
+    );
+    const time = new Date(
+      Date.now() - (playedSets.length - playIndex) * DAY_MS,
+    ).toISOString();
+    await submitAttempt(dependencies, userContext, randomUUID(), {
+      pillId,
+      setIndex,
+      setRevision: set.revision,
+      answers: createAnswers(set, playIndex),
+      startedAt: time,
+      submittedAt: time,
+    });
   }
   await createDailyHistory(dependencies, userContext);
 }

@@ -40,7 +40,7 @@ export function writeFixtureSeed(
       writeFile(`illustrations/${id}/${imageKey}.svg`, svg);
     }
     for (const kind of ['cards', 'guides', 'chapters'] as const) {
-      writeYaml(`templates/${kind}/${id}.yaml`, templates.pills[id]?.[kind]);
+      writeYaml(`templates/${kind}/${id}.yaml`, templates.pills[id][kind]);
     }
   }
   for (const kind of ['capsules', 'rainbow'] as const) {

@@ -4,6 +4,7 @@ import type {
   SeedContent,
   SeedPill,
 } from '../content/index.ts';
+import {requireValue} from '../content/require-value.ts';
 
 export interface SetRevision extends QuestionSet {
   revision: number;
@@ -27,18 +28,18 @@ interface SetReference {
   setRevision: number;
 }
 
-export function findPill(
-  catalog: Catalog,
-  pillId: PillId,
-): CatalogPill | undefined {
-  return catalog.pills.find(pill => pill.id === pillId);
+export function getPill(catalog: Catalog, pillId: PillId): CatalogPill {
+  return requireValue(
+    catalog.pills.find(pill => pill.id === pillId),
+    `pill ${pillId}`,
+  );
 }
 
 export function findSetRevision(
   catalog: Catalog,
   {pillId, setIndex, setRevision}: SetReference,
 ): SetRevision | undefined {
-  return findPill(catalog, pillId)?.setRevisions.find(
+  return getPill(catalog, pillId).setRevisions.find(
     set => set.index === setIndex && set.revision === setRevision,
   );
 }

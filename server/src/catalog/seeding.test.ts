@@ -8,7 +8,7 @@ import {
 } from '../../test/support/index.ts';
 import {deleteSeed} from '../../test/support/test-database.ts';
 import type {SeedContent} from '../content/index.ts';
-import {seedDatabase} from './seed-database.ts';
+import {checkSeed, seedDatabase} from './seed-database.ts';
 import {storeSeed} from './store-seed.ts';
 import {setRevisions} from './tables.ts';
 
@@ -131,12 +131,18 @@ it('stores nothing when PostgreSQL rejects a later row', async () => {
   expect(await database.$count(setRevisions)).toBe(24);
 });
 
-it('refuses to remove a seeded pill', async () => {
+it('refuses a seed directory with a repeated sentence', async () => {
   const {database} = await createTestServer();
-  const content = createFixtureContent();
-  content.pills.shift();
+  const seed = writeFixtureSeed(replaceText('Task bold-02.', 'Task bold-01.'));
 
-  await expect(storeSeed(database, content)).rejects.toThrow(
-    'questions/love.yaml: is missing, and a seeded pill cannot be removed',
+  await expect(seedDatabase(database, seed.directory)).rejects.toThrow(
+    '"Task bold-01." is already used',
   );
+});
+
+it('names the command to run when the database has no seed', async () => {
+  const {database} = await createTestServer();
+  await deleteSeed();
+
+  await expect(checkSeed(database)).rejects.toThrow('npm run db:seed');
 });

@@ -1,12 +1,11 @@
 import {createHash} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {and, desc, eq, sql} from 'drizzle-orm';
-import {
-  SeedError,
-  type PillId,
-  type QuestionSet,
-  type SeedContent,
-  type SeedPill,
+import type {
+  PillId,
+  QuestionSet,
+  SeedContent,
+  SeedPill,
 } from '../content/index.ts';
 import type {Database, Transaction} from '../db/database.ts';
 import {illustrations, seeds, setRevisions} from './tables.ts';
@@ -56,22 +55,6 @@ async function storeIllustrations(
     });
 }
 
-function rejectRemovedPills(
-  storedPills: {id: PillId}[],
-  content: SeedContent,
-): void {
-  const issues = storedPills
-    .filter(({id}) => !content.pills.some(pill => pill.id === id))
-    .map(({id}) => ({
-      file: `questions/${id}.yaml`,
-      entry: '',
-      cause: 'is missing, and a seeded pill cannot be removed',
-    }));
-  if (issues.length > 0) {
-    throw new SeedError(issues);
-  }
-}
-
 /** Stores all of `content` or nothing. Returns false when it was already stored. */
 export async function storeSeed(
   database: Database,
@@ -85,12 +68,11 @@ export async function storeSeed(
       sql`select pg_advisory_xact_lock(hashtext('seed'))`,
     );
     const [storedSeed] = await transaction
-      .select({contentHash: seeds.contentHash, pills: seeds.pills})
+      .select({contentHash: seeds.contentHash})
       .from(seeds);
     if (storedSeed?.contentHash === contentHash) {
       return false;
     }
-    rejectRemovedPills(storedSeed?.pills ?? [], content);
 
     for (const pill of content.pills) {
       for (const set of pill.sets) {

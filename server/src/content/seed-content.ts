@@ -1,5 +1,4 @@
 import type {PillId} from './pills.ts';
-import {requireValue} from './require-value.ts';
 import type {PillDefinition} from './schemas/pill-schemas.ts';
 import type {QuestionSet} from './schemas/question-schemas.ts';
 import type {
@@ -27,8 +26,8 @@ export interface PillTemplates {
 export type DailyEntries<Entry> = Record<Trait | 'general', Entry[]>;
 
 export interface Templates {
-  pills: Partial<Record<PillId, PillTemplates>>;
-  introduction: IntroductionTemplates | undefined;
+  pills: Record<PillId, PillTemplates>;
+  introduction: IntroductionTemplates;
   capsules: DailyEntries<CapsuleEntry>;
   rainbow: DailyEntries<RainbowEntry>;
 }
@@ -39,11 +38,4 @@ export interface SeedContent {
   pills: SeedPill[];
   templates: Templates;
   blockedTerms: string[];
-}
-
-export function getPillTemplates(
-  templates: Templates,
-  pillId: PillId,
-): PillTemplates {
-  return requireValue(templates.pills[pillId], `templates of pill ${pillId}`);
 }

@@ -6,6 +6,10 @@ export interface TraitScore {
   score: number;
 }
 
+interface TraitTally extends TraitScore {
+  firstTagCount: number;
+}
+
 const FIRST_TAG_SCORE = 2;
 const SECOND_TAG_SCORE = 1;
 
@@ -17,16 +21,22 @@ const SCORES_BY_RANK = [5, 4, 3];
  * then to the trait chosen earliest.
  */
 export function rankTraits(answers: readonly ResolvedAnswer[]): TraitScore[] {
-  const tagPairs = answers.map(({choice}) => choice.traits);
-  const traitsInChosenOrder = [...new Set([...tagPairs.flat(), ...TRAITS])];
-  return traitsInChosenOrder
-    .map(trait => {
-      const firstTagCount = tagPairs.filter(tags => tags[0] === trait).length;
-      const secondTagCount = tagPairs.filter(tags => tags[1] === trait).length;
-      const score =
-        firstTagCount * FIRST_TAG_SCORE + secondTagCount * SECOND_TAG_SCORE;
-      return {trait, score, firstTagCount};
-    })
+  // A Map keeps the order in which the traits were first chosen.
+  const tallies = new Map<Trait, TraitTally>();
+  const addScore = (trait: Trait, score: number, firstTagCount = 0): void => {
+    const tally = tallies.get(trait) ?? {trait, score: 0, firstTagCount: 0};
+    tally.score += score;
+    tally.firstTagCount += firstTagCount;
+    tallies.set(trait, tally);
+  };
+  for (const {choice} of answers) {
+    addScore(choice.traits[0], FIRST_TAG_SCORE, 1);
+    addScore(choice.traits[1], SECOND_TAG_SCORE);
+  }
+  for (const trait of TRAITS) {
+    addScore(trait, 0);
+  }
+  return [...tallies.values()]
     .sort((a, b) => b.score - a.score || b.firstTagCount - a.firstTagCount)
     .map(({trait, score}) => ({trait, score}));
 }

@@ -1,7 +1,7 @@
 import {resolveAnswers, type PlayedSet} from '../answers.ts';
 import type {PillId} from '../pills.ts';
 import {requireValue} from '../require-value.ts';
-import {getPillTemplates, type Templates} from '../seed-content.ts';
+import type {Templates} from '../seed-content.ts';
 import {getTopTraits} from '../trait-ranking.ts';
 
 export interface CardText {
@@ -14,7 +14,7 @@ export function composeCard(
   pillId: PillId,
   playedSet: PlayedSet,
 ): CardText {
-  const {cards} = getPillTemplates(templates, pillId);
+  const {cards} = templates.pills[pillId];
   const [first, second] = getTopTraits(resolveAnswers(playedSet));
   const {index} = playedSet.set;
 

@@ -6,7 +6,7 @@ import {
 import type {PillId} from '../pills.ts';
 import {requireValue} from '../require-value.ts';
 import type {Choice} from '../schemas/question-schemas.ts';
-import {getPillTemplates, type Templates} from '../seed-content.ts';
+import type {Templates} from '../seed-content.ts';
 import {
   findChoicesWithTrait,
   pairTraitsWithChoices,
@@ -39,7 +39,7 @@ export function composeChapter(
   pillId: PillId,
   playedSets: readonly PlayedSet[],
 ): ChapterText {
-  const {chapters} = getPillTemplates(templates, pillId);
+  const {chapters} = templates.pills[pillId];
   const answers = resolveChapterAnswers(playedSets);
   const [first, second, third] = pairTraitsWithChoices(answers);
 

@@ -1,7 +1,7 @@
 import {resolveAnswers, type PlayedSet} from '../answers.ts';
 import type {PillId} from '../pills.ts';
 import {requireValue} from '../require-value.ts';
-import {getPillTemplates, type Templates} from '../seed-content.ts';
+import type {Templates} from '../seed-content.ts';
 import {getTopTraits} from '../trait-ranking.ts';
 
 export interface GuideText {
@@ -17,7 +17,7 @@ export function composeGuide(
   pillId: PillId,
   playedSet: PlayedSet,
 ): GuideText {
-  const {guides} = getPillTemplates(templates, pillId);
+  const {guides} = templates.pills[pillId];
   const {traits: textsByTrait} = requireValue(
     guides.sets.find(({index}) => index === playedSet.set.index),
     `guide templates for set ${playedSet.set.index}`,

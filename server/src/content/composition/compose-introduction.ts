@@ -16,10 +16,9 @@ const MAX_PILL_SENTENCE_COUNT = 5;
  * per completed pill, at least one, in order of completion.
  */
 export function composeIntroduction(
-  templates: Templates,
+  {introduction}: Templates,
   results: readonly PillResult[],
 ): string[] {
-  const introduction = requireValue(templates.introduction, 'introduction');
   const rankedTraits = rankTraitsAcrossPills(results.map(({traits}) => traits));
   const leadingTrait = requireValue(rankedTraits[0], 'completed pill');
   const otherTraits = rankedTraits.slice(1);

@@ -2,10 +2,8 @@ import {existsSync} from 'node:fs';
 import path from 'node:path';
 import {parseArgs} from 'node:util';
 import {loadContent} from '../loading/load-content.ts';
-import {SeedError} from '../loading/seed-error.ts';
 import type {SeedContent} from '../seed-content.ts';
 import {SEED_DIRECTORY} from '../seed-directory.ts';
-import {auditSeed} from './audit-seed.ts';
 import {formatResults} from './result-preview.ts';
 
 const USAGE = `Usage: npm run content -- [SEED_DIRECTORY] [--answers SET_ID:LETTERS]...
@@ -59,10 +57,6 @@ export function runContentCommand(
   );
   if (!existsSync(seedDirectory)) {
     throw new Error(`Seed directory ${seedDirectory} does not exist`);
-  }
-  const issues = auditSeed(seedDirectory);
-  if (issues.length > 0) {
-    throw new SeedError(issues);
   }
   const content = loadContent(seedDirectory);
   return values.answers

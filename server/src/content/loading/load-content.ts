@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {createBlockedTermFinder} from '../blocked-terms.ts';
-import type {PillId} from '../pills.ts';
+import {PILL_IDS, type PillId} from '../pills.ts';
 import {createLineSchema} from '../schemas/field-schemas.ts';
 import {pillsFileSchema, type PillDefinition} from '../schemas/pill-schemas.ts';
 import {questionsFileSchema} from '../schemas/question-schemas.ts';
@@ -14,15 +14,18 @@ import {
 } from '../schemas/template-schemas.ts';
 import type {
   DailyEntries,
+  PillTemplates,
   SeedContent,
   SeedPill,
   Templates,
 } from '../seed-content.ts';
 import {mapTraits} from '../traits.ts';
+import {findRepeatedText} from './repeated-text.ts';
 import {SeedError, type SeedIssue} from './seed-error.ts';
 import {SeedReader} from './seed-reader.ts';
 import {findDuplicates, isProse, type SeedValue} from './seed-values.ts';
 import {validateSvg} from './svg-validation.ts';
+import {findTraitImbalances} from './trait-balance.ts';
 
 const MIN_CAPSULES_PER_FILE = 24;
 const MIN_RAINBOW_DAYS_PER_FILE = 12;
@@ -62,27 +65,31 @@ function readDailyEntries<Entry>(
   return {...mapTraits(readEntries), general: readEntries('general')};
 }
 
-function readTemplates(reader: SeedReader, pillIds: PillId[]): Templates {
-  const pills: Templates['pills'] = {};
-  for (const id of pillIds) {
-    const cards = reader.readYaml(
-      `templates/cards/${id}.yaml`,
-      cardTemplatesSchema,
-    );
-    const guides = reader.readYaml(
-      `templates/guides/${id}.yaml`,
-      guideTemplatesSchema,
-    );
-    const chapters = reader.readYaml(
-      `templates/chapters/${id}.yaml`,
-      chapterTemplatesSchema,
-    );
-    if (cards && guides && chapters) {
-      pills[id] = {cards, guides, chapters};
-    }
-  }
+function readPillTemplates(
+  reader: SeedReader,
+  id: PillId,
+): PillTemplates | undefined {
+  const cards = reader.readYaml(
+    `templates/cards/${id}.yaml`,
+    cardTemplatesSchema,
+  );
+  const guides = reader.readYaml(
+    `templates/guides/${id}.yaml`,
+    guideTemplatesSchema,
+  );
+  const chapters = reader.readYaml(
+    `templates/chapters/${id}.yaml`,
+    chapterTemplatesSchema,
+  );
+  return cards && guides && chapters && {cards, guides, chapters};
+}
+
+/** The result is complete only if `reader` has no issues. */
+function readTemplates(reader: SeedReader): Templates {
   return {
-    pills,
+    pills: Object.fromEntries(
+      PILL_IDS.map(id => [id, readPillTemplates(reader, id)]),
+    ),
     introduction: reader.readYaml(
       'templates/introduction.yaml',
       introductionTemplatesSchema,
@@ -97,7 +104,7 @@ function readTemplates(reader: SeedReader, pillIds: PillId[]): Templates {
       'templates/rainbow',
       z.array(rainbowEntrySchema).min(MIN_RAINBOW_DAYS_PER_FILE),
     ),
-  };
+  } as Templates;
 }
 
 function findDuplicateKeys(values: readonly SeedValue[]): SeedIssue[] {
@@ -130,26 +137,25 @@ function findBlockedTerms(
   });
 }
 
-interface SeedReadResult {
-  /** Lacks the files that have an issue. */
-  content: SeedContent;
-  /** Every text that players read. */
-  prose: SeedValue[];
-  issues: SeedIssue[];
+function findUnbalancedSets(pill: SeedPill): SeedIssue[] {
+  return pill.sets.flatMap(set =>
+    findTraitImbalances(set).map(cause => ({
+      file: `questions/${pill.id}.yaml`,
+      entry: `sets[${set.id}]`,
+      cause,
+    })),
+  );
 }
 
-export function readSeed(seedDirectory: string): SeedReadResult {
+/** Reads and validates a seed directory. Throws a `SeedError` that lists every mistake. */
+export function loadContent(seedDirectory: string): SeedContent {
   const reader = new SeedReader(seedDirectory);
   const definitions =
     reader.readYaml('pills.yaml', pillsFileSchema)?.pills ?? [];
   const pills = definitions
-    .filter(({id}) => reader.hasFile(`questions/${id}.yaml`))
     .toSorted((a, b) => a.order - b.order)
     .map(definition => readPill(reader, definition));
-  const templates = readTemplates(
-    reader,
-    pills.map(({id}) => id),
-  );
+  const templates = readTemplates(reader);
   const blockedTerms = Object.values(
     reader.readYaml(BLOCKED_TERMS_FILE, blockedTermsFileSchema) ?? {},
   ).flat();
@@ -157,22 +163,15 @@ export function readSeed(seedDirectory: string): SeedReadResult {
     value => isProse(value) && value.file !== BLOCKED_TERMS_FILE,
   );
 
-  return {
-    content: {pills, templates, blockedTerms},
-    prose,
-    issues: [
-      ...reader.issues,
-      ...findDuplicateKeys(reader.values),
-      ...findBlockedTerms(prose, blockedTerms),
-    ],
-  };
-}
-
-/** Reads and validates a seed directory. Throws a `SeedError` that lists every mistake. */
-export function loadContent(seedDirectory: string): SeedContent {
-  const {content, issues} = readSeed(seedDirectory);
+  const issues = [
+    ...reader.issues,
+    ...findDuplicateKeys(reader.values),
+    ...findBlockedTerms(prose, blockedTerms),
+    ...pills.flatMap(findUnbalancedSets),
+    ...findRepeatedText(prose),
+  ];
   if (issues.length > 0) {
     throw new SeedError(issues);
   }
-  return content;
+  return {pills, templates, blockedTerms};
 }

@@ -26,16 +26,13 @@ export class SeedReader {
     this.directory = directory;
   }
 
-  hasFile(file: string): boolean {
-    return existsSync(path.join(this.directory, file));
-  }
-
   readText(file: string): string | undefined {
-    if (!this.hasFile(file)) {
+    const filePath = path.join(this.directory, file);
+    if (!existsSync(filePath)) {
       this.issues.push({file, entry: '', cause: 'file is missing'});
       return undefined;
     }
-    const bytes = readFileSync(path.join(this.directory, file));
+    const bytes = readFileSync(filePath);
     try {
       return new TextDecoder('utf-8', {fatal: true})
         .decode(bytes)

@@ -18,6 +18,13 @@ function getIssueMessages(traits: [Trait, Trait]) {
 }
 
 describe('questionsFileSchema', () => {
+  it('accepts a question with three choices', () => {
+    const sets = [1, 2, 3].map(index => createFixtureSet('love', index));
+    sets[0]?.questions[0]?.choices.pop();
+
+    expect(questionsFileSchema.parse({sets})).toEqual({sets});
+  });
+
   it('rejects a choice with the same tag twice', () => {
     expect(getIssueMessages(['tender', 'tender'])).toContain(
       'has the same trait twice',

@@ -13,10 +13,12 @@ const MAX_TAG_COUNT = 3;
 
 const choiceSchema = z.strictObject({
   id: identifierSchema,
-  label: createLineSchema(60).refine(
-    label => !label.endsWith('.'),
-    'ends with a full stop',
-  ),
+  label: createLineSchema(60)
+    .refine(label => !label.endsWith('.'), 'ends with a full stop')
+    .refine(
+      label => !/[“”„«»]/.test(label),
+      'contains double quotation marks; use single ones, because the app quotes labels',
+    ),
   traits: z
     .tuple([z.enum(TRAITS), z.enum(TRAITS)])
     .refine(([first, second]) => first !== second, 'has the same trait twice'),

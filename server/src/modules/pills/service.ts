@@ -1,4 +1,4 @@
-import {findPill, type CatalogPill} from '../../catalog/catalog.ts';
+import {getPill, type CatalogPill} from '../../catalog/catalog.ts';
 import {
   SET_INDEXES,
   type PillId,
@@ -6,7 +6,6 @@ import {
 } from '../../content/index.ts';
 import {requireValue} from '../../content/require-value.ts';
 import type {Database} from '../../db/database.ts';
-import {ApiError} from '../../http/errors.ts';
 import {getSetProgress} from '../attempts/set-progress.ts';
 import {isFreeSet, isPillUnlocked} from '../entitlements/access.ts';
 import type {UserContext} from '../users/user-context.ts';
@@ -109,10 +108,7 @@ export async function getIllustrationsJson(
   userContext: UserContext,
   pillId: PillId,
 ): Promise<CachedJson> {
-  const pill = findPill(userContext.catalog, pillId);
-  if (!pill) {
-    throw new ApiError('not_found', `Pill "${pillId}" has not been seeded.`);
-  }
+  const pill = getPill(userContext.catalog, pillId);
   const setIndexes = await listVisibleSetIndexes(database, userContext, pillId);
   return getCachedJson(
     userContext.catalog,
