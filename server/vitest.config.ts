@@ -4,6 +4,11 @@ export default defineConfig({
   test: {
     include: ['{src,dev,test}/**/*.test.ts'],
     globalSetup: 'test/support/global-setup.ts',
+    setupFiles: 'test/support/setup.ts',
+    // Each worker loads the server's modules once, instead of once per file.
+    isolate: false,
+    restoreMocks: true,
+    unstubEnvs: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 15_000, interval: 25}},

@@ -1,4 +1,3 @@
-import {and, eq, isNull} from 'drizzle-orm';
 import {Hono} from 'hono';
 import {z} from 'zod';
 import type {Dependencies} from '../src/dependencies.ts';
@@ -7,7 +6,7 @@ import {ApiError} from '../src/http/errors.ts';
 import {emailSchema} from '../src/modules/auth/schemas.ts';
 import {createSession} from '../src/modules/auth/sessions.ts';
 import {timezoneSchema} from '../src/modules/users/schemas.ts';
-import {users} from '../src/modules/users/tables.ts';
+import {findUserByEmail} from '../src/modules/users/service.ts';
 import type {AdjustableClock} from './adjustable-clock.ts';
 import {entitlementSettingSchema, setEntitlement} from './entitlements.ts';
 
@@ -63,10 +62,7 @@ export function createDevRouter(
       entitlementBodySchema,
       await context.req.json(),
     );
-    const [user] = await database
-      .select()
-      .from(users)
-      .where(and(eq(users.email, email), isNull(users.deleteRequestedAt)));
+    const user = await findUserByEmail(database, email);
     if (!user) {
       throw new ApiError('not_found', `No user has the address ${email}.`);
     }

@@ -10,6 +10,7 @@ import {ApiError} from './http/errors.ts';
 import type {PublicEnv, SessionEnv} from './http/router.ts';
 import {requireSession} from './modules/auth/middleware.ts';
 import {publicRouters, sessionRouters} from './modules/index.ts';
+import {pagesRouter} from './modules/pages/handlers.ts';
 
 export function createApiRouter(): OpenAPIHono<SessionEnv> {
   const apiRouter = new OpenAPIHono<SessionEnv>({
@@ -33,6 +34,7 @@ export function createApp(dependencies: Dependencies): Hono<PublicEnv> {
     await next();
   });
   app.on(['POST', 'PUT', 'PATCH'], '*', limitBodySize);
+  app.route('/', pagesRouter);
   app.route('/', createApiRouter());
   app.all('*', () => {
     throw new ApiError('not_found', 'No route matches the method and path.');

@@ -1,6 +1,7 @@
 import {expect, it} from 'vitest';
 import {envSchema, parseEnv} from './env.ts';
 import {createLanguageService} from './generation/language-service.ts';
+import {createSmtpMailer} from './mail/mailer.ts';
 
 const REQUIRED_VARIABLES = {
   DATABASE_URL: 'postgres://octavo@database.example.com/octavo',
@@ -48,5 +49,11 @@ it('rejects a language service without a provider name', () => {
 
   expect(() => createLanguageService(env)).toThrow(
     'LANGUAGE_SERVICE_PROVIDER_NAME',
+  );
+});
+
+it('rejects a MAIL_FROM without an address', () => {
+  expect(() => createSmtpMailer(REQUIRED_VARIABLES.SMTP_URL, 'Octavo')).toThrow(
+    'MAIL_FROM',
   );
 });

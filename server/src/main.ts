@@ -1,7 +1,8 @@
 import {createApp} from './app.ts';
+import {checkSeed} from './catalog/seed-database.ts';
 import {systemClock} from './clock.ts';
 import {createDependencies} from './create-dependencies.ts';
-import {checkConnection} from './db/connection.ts';
+import {checkMigrations} from './db/migrate.ts';
 import {envSchema, parseEnv} from './env.ts';
 import {createLanguageService} from './generation/language-service.ts';
 import {DEFAULT_RATE_LIMITS} from './http/rate-limits.ts';
@@ -17,7 +18,7 @@ import {runEntryPoint} from './startup.ts';
 
 await runEntryPoint(async () => {
   const env = parseEnv(envSchema, process.env);
-  await checkConnection(env.DATABASE_URL);
+  await checkMigrations(env.DATABASE_URL);
 
   const dependencies = await createDependencies({
     databaseUrl: env.DATABASE_URL,
@@ -31,6 +32,8 @@ await runEntryPoint(async () => {
     audioWriter: await createFliteAudioWriter(),
     receiptVerifiers: createReceiptVerifiers(env, systemClock, STORE_ENDPOINTS),
   });
+  await checkSeed(dependencies.database);
+
   const port = await runServer(dependencies, {
     fetch: createApp(dependencies).fetch,
     port: env.PORT,

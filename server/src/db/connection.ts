@@ -23,8 +23,3 @@ export async function runWithConnection<Result>(
     await client.end();
   }
 }
-
-/** Throws a StartupError that says what to set when the database is unreachable. */
-export async function checkConnection(databaseUrl: string): Promise<void> {
-  await runWithConnection(databaseUrl, client => client.query('select 1'));
-}

@@ -16,6 +16,7 @@ export const DEFAULT_RATE_LIMITS = {
   verificationsPerIp: {points: 120, duration: 3600},
   transfersPerPurchase: {points: 3, duration: 7 * 24 * 3600},
   requestsPerUser: {points: 600, duration: 60},
+  exportsPerUser: {points: 5, duration: 60},
 };
 
 export type RateLimits = typeof DEFAULT_RATE_LIMITS;
@@ -38,8 +39,9 @@ export function createRateLimiters(
     codesPerIp: createSharedLimiter('codesPerIp'),
     verificationsPerIp: createSharedLimiter('verificationsPerIp'),
     transfersPerPurchase: createSharedLimiter('transfersPerPurchase'),
-    // Counted per process, so that a read costs no database write.
+    // Counted per process, so that a read costs no database write and no row holds a user id.
     requestsPerUser: new RateLimiterMemory(limits.requestsPerUser),
+    exportsPerUser: new RateLimiterMemory(limits.exportsPerUser),
   };
 }
 

@@ -1,4 +1,6 @@
 import nodemailer from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
+import {StartupError} from '../startup.ts';
 
 const SMTP_TIMEOUT_MS = 8_000;
 
@@ -10,6 +12,8 @@ export interface MailMessage {
 }
 
 export interface Mailer {
+  /** Also published as the contact address. */
+  readonly senderAddress: string;
   sendMail(message: MailMessage): Promise<void>;
 }
 
@@ -17,6 +21,16 @@ interface SmtpError {
   code?: string;
   command?: string;
   responseCode?: number;
+}
+
+function parseSenderAddress(from: string): string {
+  const [sender] = parseAddresses(from, {flatten: true});
+  if (!sender?.address.includes('@')) {
+    throw new StartupError(
+      'MAIL_FROM must contain an address, as in "Octavo <hello@example.com>".',
+    );
+  }
+  return sender.address;
 }
 
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
@@ -27,6 +41,7 @@ export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
     socketTimeout: SMTP_TIMEOUT_MS,
   });
   return {
+    senderAddress: parseSenderAddress(from),
     async sendMail(message) {
       // The original error is dropped because it can quote the recipient.
       await transport

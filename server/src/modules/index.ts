@@ -8,6 +8,7 @@ import {deleteExpiredCodesJob} from './auth/jobs.ts';
 import {bookRouter} from './book/handlers.ts';
 import {generateChapterJob} from './book/jobs.ts';
 import {capsulesRouter} from './capsules/handlers.ts';
+import {exportRouter} from './export/handlers.ts';
 import {guidesRouter} from './guides/handlers.ts';
 import {generateGuideJob} from './guides/jobs.ts';
 import {healthRouter} from './health/handlers.ts';
@@ -42,6 +43,7 @@ export const sessionRouters = [
   reportsRouter,
   audioRouter,
   purchasesRouter,
+  exportRouter,
 ];
 
 export const jobDefinitions: JobDefinition[] = [

@@ -2,6 +2,7 @@ import {extractCode} from '../../dev/extract-code.ts';
 import type {Mailer, MailMessage} from '../../src/mail/mailer.ts';
 
 export class FakeMailer implements Mailer {
+  readonly senderAddress = 'hello@example.com';
   readonly messages: MailMessage[] = [];
   isAvailable = true;
 

@@ -32,12 +32,14 @@ export function createTestClient(
       {incoming: {socket: {remoteAddress: ip}}},
     );
     const bytes = Buffer.from(await response.arrayBuffer());
+    const text = bytes.toString();
     const isJson = response.headers.get('Content-Type')?.includes('json');
     return {
       status: response.status,
       headers: response.headers,
       bytes,
-      body: isJson ? JSON.parse(bytes.toString()) : undefined,
+      text,
+      body: isJson ? JSON.parse(text) : undefined,
     };
   }
 

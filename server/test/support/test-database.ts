@@ -1,4 +1,4 @@
-import {afterAll, beforeEach, inject} from 'vitest';
+import {inject} from 'vitest';
 import {runWithConnection} from '../../src/db/connection.ts';
 import {createTemporaryDatabase} from './database-server.ts';
 
@@ -24,7 +24,7 @@ function buildDeleteStatements(tables: string[]) {
   return tables.map(table => `delete from ${table};`).join('');
 }
 
-beforeEach(async () => {
+export async function clearTestDatabase() {
   if (!testDatabase) {
     return;
   }
@@ -37,8 +37,10 @@ beforeEach(async () => {
       buildDeleteStatements(['pgboss.job', ...rows.map(row => row.tablename)]),
     );
   });
-});
+}
 
-afterAll(async () => {
-  await (await testDatabase)?.drop();
-});
+export async function dropTestDatabase() {
+  const database = testDatabase;
+  testDatabase = undefined;
+  await (await database)?.drop();
+}

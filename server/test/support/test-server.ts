@@ -105,9 +105,9 @@ export async function createTestServer({
   }
 
   /** Runs each job that is queued now once, ignoring delays. Returns their count. */
-  async function runJobs() {
+  async function runJobs(definitions = jobDefinitions) {
     const batches = await Promise.all(
-      jobDefinitions.map(async definition => ({
+      definitions.map(async definition => ({
         definition,
         jobs: await jobQueue.fetch<object>(definition.name, {
           batchSize: 100,

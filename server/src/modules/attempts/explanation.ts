@@ -11,6 +11,21 @@ import {findPreviousAttempt, getAttempt} from './queries.ts';
 import type {AttemptComparison, Explanation} from './schemas.ts';
 import type {AttemptRow} from './tables.ts';
 
+export function explainScene({
+  question,
+  choice,
+}: ResolvedAnswer): Explanation['scenes'][number] {
+  return {
+    questionId: question.id,
+    scenario: question.scenario,
+    imageKey: question.imageKey,
+    symbolism: question.symbolism,
+    choiceLabel: choice.label,
+    interpretation: choice.interpretation,
+    traits: choice.traits,
+  };
+}
+
 function compareWithPrevious(
   answers: ResolvedAnswer[],
   previous: AttemptRow | undefined,
@@ -41,15 +56,7 @@ export async function getExplanation(
   const attempt = await getAttempt(database, user.id, attemptId);
   const answers = resolveAnswers(getPlayedSet(catalog, attempt));
   return {
-    scenes: answers.map(({question, choice}) => ({
-      questionId: question.id,
-      scenario: question.scenario,
-      imageKey: question.imageKey,
-      symbolism: question.symbolism,
-      choiceLabel: choice.label,
-      interpretation: choice.interpretation,
-      traits: choice.traits,
-    })),
+    scenes: answers.map(explainScene),
     traitScores: rankTraits(answers),
     comparison: compareWithPrevious(
       answers,

@@ -12,7 +12,9 @@ it('delivers a code with a leading zero over SMTP as text and HTML', async () =>
   onTestFinished(() => smtpServer.close());
   const mailer = createSmtpMailer(smtpServer.url, 'Octavo <hello@example.com>');
 
-  await mailer.sendMail(composeCodeEmail('player@example.com', '012345', 10));
+  await mailer.sendMail(
+    composeCodeEmail('player@example.com', 'signIn', '012345', 10),
+  );
 
   expect(mailByRecipient.get('player@example.com')).toMatchObject({
     from: {value: [{name: 'Octavo', address: 'hello@example.com'}]},

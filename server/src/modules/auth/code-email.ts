@@ -14,11 +14,39 @@ const PILL_COLOURS = [
   '#B444C4',
 ];
 
-const UNREQUESTED_NOTE =
-  'Didn’t ask for a code? You can ignore this e-mail: nobody can sign in without it.';
+export type CodePurpose = 'signIn' | 'deletion';
+
+interface EmailText {
+  codeName: string;
+  instruction: string;
+  note: string;
+}
+
+function getEmailText(
+  purpose: CodePurpose,
+  lifetimeMinutes: number,
+): EmailText {
+  switch (purpose) {
+    case 'signIn':
+      return {
+        codeName: 'sign-in code',
+        instruction: `Enter it in Octavo within ${lifetimeMinutes} minutes. It works once, and it’s for you alone.`,
+        note: 'Didn’t ask for a code? You can ignore this e-mail: nobody can sign in without it.',
+      };
+    case 'deletion':
+      return {
+        codeName: 'account deletion code',
+        instruction: `Enter it on the deletion page within ${lifetimeMinutes} minutes to delete your account and everything in it. This can’t be undone.`,
+        note: 'Didn’t ask to delete your account? You can ignore this e-mail: nothing is deleted without the code.',
+      };
+  }
+}
 
 // Mail clients need tables and inline styles.
-function renderHtml(code: string, instruction: string): string {
+function renderHtml(
+  code: string,
+  {codeName, instruction, note}: EmailText,
+): string {
   const colourCells = PILL_COLOURS.map(
     colour => `<td height="6" bgcolor="${colour}"></td>`,
   ).join('');
@@ -28,7 +56,7 @@ function renderHtml(code: string, instruction: string): string {
   <meta charset="utf-8">
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <meta name="color-scheme" content="light dark">
-  <title>Your Octavo sign-in code</title>
+  <title>Your Octavo ${codeName}</title>
   <style>
     @media (prefers-color-scheme: dark) {
       .page, .code { background: #15111F !important; }
@@ -46,13 +74,13 @@ function renderHtml(code: string, instruction: string): string {
     <tr>
       <td class="card" style="padding: 32px 24px; border-radius: 24px; background: #FFFFFF;">
         <table role="presentation" align="center" width="168" cellpadding="0" cellspacing="3"><tr>${colourCells}</tr></table>
-        <h1 class="text" style="margin: 20px 0; color: #211A33; font: 24px ${SERIF_FONTS};">Your sign-in code</h1>
+        <h1 class="text" style="margin: 20px 0; color: #211A33; font: 24px ${SERIF_FONTS};">Your ${codeName}</h1>
         <p class="code" style="margin: 0; padding: 18px 0 18px 8px; border-radius: 16px; background: #FFF6E3; color: #211A33; font-size: 36px; font-weight: bold; letter-spacing: 8px;">${code}</p>
         <p class="text" style="margin: 20px 0 0; color: #211A33; font-size: 16px; line-height: 24px;">${instruction}</p>
       </td>
     </tr>
     <tr>
-      <td class="note" style="padding: 24px; color: #655D75; font-size: 14px; line-height: 20px;">${UNREQUESTED_NOTE}</td>
+      <td class="note" style="padding: 24px; color: #655D75; font-size: 14px; line-height: 20px;">${note}</td>
     </tr>
   </table>
 </body>
@@ -61,14 +89,16 @@ function renderHtml(code: string, instruction: string): string {
 
 export function composeCodeEmail(
   to: string,
+  purpose: CodePurpose,
   code: string,
   lifetimeMinutes: number,
 ): MailMessage {
-  const instruction = `Enter it in Octavo within ${lifetimeMinutes} minutes. It works once, and it’s for you alone.`;
+  const emailText = getEmailText(purpose, lifetimeMinutes);
+  const {codeName, instruction, note} = emailText;
   return {
     to,
-    subject: `${code} is your Octavo sign-in code`,
-    text: `Your Octavo sign-in code is ${code}\n\n${instruction}\n\n${UNREQUESTED_NOTE}\n`,
-    html: renderHtml(code, instruction),
+    subject: `${code} is your Octavo ${codeName}`,
+    text: `Your Octavo ${codeName} is ${code}\n\n${instruction}\n\n${note}\n`,
+    html: renderHtml(code, emailText),
   };
 }

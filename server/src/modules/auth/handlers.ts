@@ -12,14 +12,22 @@ export const signInRouter = createPublicRouter();
 
 signInRouter.openapi(requestCodeRoute, async context => {
   const {email} = context.req.valid('json');
-  await sendCode(context.var.dependencies, email, getClientIp(context));
+  await sendCode(
+    context.var.dependencies,
+    {email, purpose: 'signIn'},
+    getClientIp(context),
+  );
   return context.body(null, 204);
 });
 
 signInRouter.openapi(verifyCodeRoute, async context => {
   const {dependencies} = context.var;
   const verification = context.req.valid('json');
-  await consumeCode(dependencies, verification, getClientIp(context));
+  await consumeCode(
+    dependencies,
+    {...verification, purpose: 'signIn'},
+    getClientIp(context),
+  );
   return context.json(await createSession(dependencies, verification), 200);
 });
 

@@ -4,10 +4,10 @@ import type {Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {enforceRateLimit} from '../../http/rate-limits.ts';
-import {composeCodeEmail} from './code-email.ts';
+import {composeCodeEmail, type CodePurpose} from './code-email.ts';
 import {signInCodes} from './tables.ts';
 
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const MAX_FAILURE_COUNT = 5;
 
 const REJECTION_MESSAGES = {
@@ -18,6 +18,12 @@ const REJECTION_MESSAGES = {
 
 type CodeRejection = keyof typeof REJECTION_MESSAGES;
 
+/** An address has one code at a time, which is valid only for its purpose. */
+interface CodeRequest {
+  email: string;
+  purpose: CodePurpose;
+}
+
 function computeKeyedHash(secret: string, ...values: string[]): string {
   return createHmac('sha256', secret)
     .update(JSON.stringify(values))
@@ -26,7 +32,7 @@ function computeKeyedHash(secret: string, ...values: string[]): string {
 
 export async function sendCode(
   dependencies: Dependencies,
-  email: string,
+  {email, purpose}: CodeRequest,
   clientIp: string,
 ): Promise<void> {
   const {authSecret, clock, database, mailer, rateLimiters} = dependencies;
@@ -37,7 +43,9 @@ export async function sendCode(
   // Sent before it is stored, so that a failed delivery leaves the previous code valid.
   const code = String(randomInt(1_000_000)).padStart(6, '0');
   try {
-    await mailer.sendMail(composeCodeEmail(email, code, CODE_LIFETIME_MINUTES));
+    await mailer.sendMail(
+      composeCodeEmail(email, purpose, code, CODE_LIFETIME_MINUTES),
+    );
   } catch (error) {
     await rateLimiters.codesPerAddress.reward(emailHash);
     throw new ApiError(
@@ -48,7 +56,7 @@ export async function sendCode(
   }
 
   const values = {
-    codeHash: computeKeyedHash(authSecret, email, code),
+    codeHash: computeKeyedHash(authSecret, email, purpose, code),
     expiresAt: new Date(
       clock.getCurrentTime().getTime() + CODE_LIFETIME_MINUTES * 60_000,
     ),
@@ -97,7 +105,7 @@ async function checkCode(
 /** Deletes the address's code if `code` matches it, and throws otherwise. */
 export async function consumeCode(
   {authSecret, clock, database, rateLimiters}: Dependencies,
-  {email, code}: {email: string; code: string},
+  {email, purpose, code}: CodeRequest & {code: string},
   clientIp: string,
 ): Promise<void> {
   await enforceRateLimit(rateLimiters.verificationsPerIp, clientIp);
@@ -105,7 +113,7 @@ export async function consumeCode(
     checkCode(
       transaction,
       computeKeyedHash(authSecret, email),
-      computeKeyedHash(authSecret, email, code),
+      computeKeyedHash(authSecret, email, purpose, code),
       clock.getCurrentTime(),
     ),
   );

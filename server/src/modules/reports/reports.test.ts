@@ -1,70 +1,68 @@
 import {randomUUID} from 'node:crypto';
-import {expect, it} from 'vitest';
-import {createSignedInUser, submitQuiz} from '../../../test/support/index.ts';
+import {eq} from 'drizzle-orm';
+import {describe, expect, it} from 'vitest';
+import {
+  createFullAccount,
+  createFullServer,
+} from '../../../test/support/full-account.ts';
+import type {ContentKind} from '../../generation/output-schemas.ts';
 import {reports} from './tables.ts';
 
-async function createCardAndGuide() {
-  const player = await createSignedInUser({
-    entitlements: [{kind: 'allAccess'}],
-  });
-  const {body: attempt} = await submitQuiz(player.client);
-  const {body: guideResult} = await player.client.get(
-    `/attempts/${attempt.id}/guide`,
-  );
+async function prepareReport(contentKind: ContentKind) {
+  const server = await createFullServer();
+  const account = await createFullAccount(server);
+  const contentId = {
+    card: account.attempt.id,
+    guide: account.guide.id,
+    chapter: account.chapter.id,
+    capsule: account.capsule.id,
+    rainbow: account.rainbowPart.contentId,
+  }[contentKind];
+  const reportId = randomUUID();
   return {
-    ...player,
-    contentIds: {card: attempt.card.id, guide: guideResult.guide.id},
+    ...server,
+    sendReport: (client = account.client) =>
+      client.put(`/reports/${reportId}`, {
+        contentKind,
+        contentId,
+        reason: 'advice',
+      }),
+    selectReports: () =>
+      server.database.select().from(reports).where(eq(reports.id, reportId)),
   };
 }
 
-it.each([
-  ['card', {title: 'love steady playful'}],
-  ['guide', {tryThisMonth: expect.stringContaining('Try love-1 steady')}],
-] as const)(
-  'stores a report with the text of the %s',
-  async (contentKind, expectedContent) => {
-    const {client, contentIds, database} = await createCardAndGuide();
+describe.each([
+  ['card', {title: 'Generated title'}],
+  ['guide', {tryThisMonth: 'Generated invitation.'}],
+  ['chapter', {body: expect.stringContaining('Generated paragraph 1.')}],
+  ['capsule', {insight: 'Generated insight.'}],
+  ['rainbow', {morning: 'Generated morning.'}],
+] as const)('a report of a %s', (contentKind, expectedContent) => {
+  it('is stored with the text', async () => {
+    const {selectReports, sendReport} = await prepareReport(contentKind);
 
-    await client.put(`/reports/${randomUUID()}`, {
-      contentKind,
-      contentId: contentIds[contentKind],
-      reason: 'advice',
-    });
+    await sendReport();
 
-    expect(await database.select().from(reports)).toMatchObject([
+    expect(await selectReports()).toMatchObject([
       {reason: 'advice', content: expectedContent},
     ]);
-  },
-);
+  });
 
-it('stores a repeated report once', async () => {
-  const {client, contentIds, database} = await createCardAndGuide();
-  const path = `/reports/${randomUUID()}`;
-  const report = {
-    contentKind: 'card',
-    contentId: contentIds.card,
-    reason: 'other',
-  };
-  await client.put(path, report);
+  it('gets 404 from a user who does not own it', async () => {
+    const {sendReport, signInUser} = await prepareReport(contentKind);
+    const {client: otherClient} = await signInUser();
 
-  const response = await client.put(path, report);
-
-  expect(response.status).toBe(204);
-  expect(await database.$count(reports)).toBe(1);
+    expect((await sendReport(otherClient)).status).toBe(404);
+  });
 });
 
-it.each(['card', 'guide'] as const)(
-  'returns 404 for another user’s %s',
-  async contentKind => {
-    const {contentIds, signInUser} = await createCardAndGuide();
-    const {client} = await signInUser();
+it('stores a repeated report once', async () => {
+  const {selectReports, sendReport} = await prepareReport('card');
+  await sendReport();
 
-    const response = await client.put(`/reports/${randomUUID()}`, {
-      contentKind,
-      contentId: contentIds[contentKind],
-      reason: 'other',
-    });
+  const response = await sendReport();
 
-    expect(response.status).toBe(404);
-  },
-);
+  expect(response.status).toBe(204);
+  expect(await selectReports()).toHaveLength(1);
+});

@@ -1,5 +1,6 @@
-import {eq} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 import {changeTimezone} from '../../calendar/local-date.ts';
+import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LanguageService} from '../../generation/language-service.ts';
 import {ApiError} from '../../http/errors.ts';
@@ -25,6 +26,18 @@ export function serializeUser(
     timezone: user.timezone,
     deleteRequestedAt: user.deleteRequestedAt?.toISOString() ?? null,
   };
+}
+
+/** Ignores users who have requested deletion. */
+export async function findUserByEmail(
+  database: Database,
+  email: string,
+): Promise<UserRow | undefined> {
+  const [user] = await database
+    .select()
+    .from(users)
+    .where(and(eq(users.email, email), isNull(users.deleteRequestedAt)));
+  return user;
 }
 
 export async function updateUser(

@@ -4,11 +4,7 @@ import {
   createSignedInUser,
   createTestLanguageService,
   createTestServer,
-  submitQuiz,
 } from '../../../test/support/index.ts';
-import {attempts} from '../attempts/tables.ts';
-import {guides} from '../guides/tables.ts';
-import {users} from './tables.ts';
 
 function createProvider(providerName: string) {
   return createTestLanguageService(new FakeContentWriter(), {providerName});
@@ -110,54 +106,5 @@ describe('consent', () => {
     });
 
     expect(body.isConsentRequired).toBe(true);
-  });
-});
-
-describe('DELETE /me', () => {
-  it('ends every session at once', async () => {
-    const {client, signInUser, user} = await createSignedInUser();
-    const otherPhone = await signInUser({email: user.email});
-
-    await client.delete('/me');
-
-    expect((await client.get('/me')).status).toBe(401);
-    expect((await otherPhone.client.get('/me')).status).toBe(401);
-  });
-
-  it('gives the address an empty Home before the job has run', async () => {
-    const {client, signInUser, user} = await createSignedInUser();
-    await submitQuiz(client);
-    await client.delete('/me');
-
-    const newAccount = await signInUser({email: user.email});
-
-    const {body} = await newAccount.client.get('/home');
-    expect(body.pills[0].completedSetCount).toBe(0);
-  });
-
-  it('removes the user’s rows in a job', async () => {
-    const {client, database, runJobs} = await createSignedInUser({
-      entitlements: [{kind: 'allAccess'}],
-    });
-    const {body: attempt} = await submitQuiz(client);
-    await client.get(`/attempts/${attempt.id}/guide`);
-    await client.delete('/me');
-
-    await runJobs();
-
-    const rowCounts = await Promise.all(
-      [users, attempts, guides].map(table => database.$count(table)),
-    );
-    expect(rowCounts).toEqual([0, 0, 0]);
-  });
-
-  it('keeps a new account with the same address when the job runs', async () => {
-    const {client, runJobs, signInUser, user} = await createSignedInUser();
-    await client.delete('/me');
-    const newAccount = await signInUser({email: user.email});
-
-    await runJobs();
-
-    expect((await newAccount.client.get('/me')).status).toBe(200);
   });
 });

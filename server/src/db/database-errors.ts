@@ -1,10 +1,11 @@
-// Socket errors, and the SQLSTATE classes for connection exceptions (08),
+// Socket errors, and the SQLSTATE prefixes for connection failures (0800),
 // insufficient resources (53) and server shutdown (57P).
 const CONNECTION_ERROR_CODE =
-  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|08|53|57P)/;
+  /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|0800|53|57P)/;
 // node-postgres gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
 /** Reports whether the error or one of its causes is a lost or refused connection. */
 export function isConnectionError(error: unknown): boolean {
@@ -15,5 +16,13 @@ export function isConnectionError(error: unknown): boolean {
     ('code' in error && CONNECTION_ERROR_CODE.test(String(error.code))) ||
     CONNECTION_ERROR_MESSAGE.test(error.message) ||
     isConnectionError(error.cause)
+  );
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return (
+    error instanceof Error &&
+    (('code' in error && error.code === FOREIGN_KEY_VIOLATION_CODE) ||
+      isForeignKeyViolation(error.cause))
   );
 }
