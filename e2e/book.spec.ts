@@ -5,6 +5,7 @@ import {
   getCurrentPage,
   openBook,
   openChapter,
+  startDrag,
   swipeToNextPage,
 } from './flows/book';
 import {pressButton} from './flows/quiz';
@@ -86,6 +87,22 @@ test('ten fast swipes turn ten pages', async ({page, account, signIn}) => {
   }
 
   await expect(getCurrentPage(page).getByText(/^10 of \d+$/)).toBeVisible();
+});
+
+test('with Reduce Motion a dragged page fades', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  await account.setEntitlement({kind: 'book'});
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await signIn();
+  await openBook(page);
+  await openChapter(page, 1);
+
+  await startDrag(page, [0.9, 0.8], [0.5, 0.8]);
+
+  await expect(getCurrentPage(page).locator('..')).toHaveCSS('opacity', '0.75');
 });
 
 test('tapping through a chapter shows each word once and unclipped', async ({

@@ -74,6 +74,12 @@ test('Book and reader', async ({
   await pressButton(page, 'Listen');
   await page.getByRole('button', {name: 'Pause'}).click({timeout: 90_000});
   await captureScreen('reader-listening');
+  await pressButton(page, 'Stop listening');
+
+  await pressButton(page, 'Text size and page');
+  await page.getByRole('button', {name: 'Larger text'}).click({clickCount: 3});
+  await pressButton(page, 'Dismiss');
+  await captureScreen('reader-large-text');
 
   await pressButton(page, 'Back');
   await captureScreen('book');
@@ -119,6 +125,10 @@ test('Summary card', async ({page, account, signIn, captureScreen}) => {
     await pressButton(page, /^Eight sides of me/);
     await captureScreen(name);
   }
+
+  await pressButton(page, 'Back');
+  await page.getByText('Eight sides of me').scrollIntoViewIfNeeded();
+  await captureScreen('summary-tile');
 });
 
 test.describe('with a language service', () => {
@@ -149,6 +159,30 @@ test.describe('with a language service', () => {
       .getByRole('progressbar', {name: 'Writing your chapter'})
       .waitFor();
     await captureScreen('reader-writing');
+  });
+
+  test('Chapter from the service', async ({
+    page,
+    account,
+    signIn,
+    languageService,
+    captureScreen,
+  }) => {
+    await account.setEntitlement({kind: 'allAccess'});
+    await account.submitAttempt({pillId: 'love'});
+    await signIn();
+    await openBook(page);
+    await pressButton(page, /^Chapter 1 .* min read$/);
+    await captureScreen('reader-title-ai');
+
+    await account.submitAttempt({pillId: 'love', setIndex: 2});
+    await page.reload();
+    await openBook(page);
+    await pressButton(page, /rewrite\?$/);
+    languageService.responder = responders.refusal;
+    await pressButton(page, 'Rewrite chapter');
+    await page.getByRole('button', {name: 'Retry'}).waitFor();
+    await captureScreen('book-rewrite-failed');
   });
 });
 

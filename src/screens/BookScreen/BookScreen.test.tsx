@@ -93,6 +93,21 @@ describe('locks', () => {
     ).toBeVisible();
   });
 
+  it('locks offline once the subscription has lapsed', async () => {
+    const {device} = await launchWithBook();
+    device.home.access.currentUntil = new Date(
+      Date.now() + 60_000,
+    ).toISOString();
+    await device.returnToForeground();
+    await advanceTime();
+    await device.setOnline(false);
+    await advanceTime(120_000);
+
+    await openBook();
+
+    expect(screen.getByRole('button', {name: 'Unlock the book'})).toBeVisible();
+  });
+
   it('names the pill that a locked chapter needs', async () => {
     await launchWithBook(createBook(), {hasBook: true});
 

@@ -20,7 +20,7 @@ import {
   UNWRITTEN_FIELDS,
 } from '../../../test/fixtures/book';
 import {createAccess} from '../../../test/fixtures/home';
-import {pressButton} from '../../../test/userActions';
+import {pressButton, selectChoice} from '../../../test/userActions';
 
 async function openLoveChapter(...options: Parameters<typeof launchWithBook>) {
   const launch = await launchWithBook(...options);
@@ -176,6 +176,18 @@ describe('text size', () => {
   });
 });
 
+it('shows a dark page on a light phone when it is chosen', async () => {
+  await openLoveChapter();
+  await pressButton('Text size and page');
+
+  await selectChoice('Dark');
+  await pressButton('Dismiss');
+
+  expect(screen.getByTestId('current-page')).toHaveStyle({
+    backgroundColor: '#1D1829',
+  });
+});
+
 describe('chapters without text', () => {
   it('leads from a locked chapter to the Paywall', async () => {
     await openLoveChapter(createBook({status: 'locked', ...UNWRITTEN_FIELDS}), {
@@ -191,10 +203,13 @@ describe('chapters without text', () => {
   });
 
   it('shows the quick result after a failed generation', async () => {
-    const {device} = await openLoveChapter(
+    const {bookServer, device} = await openLoveChapter(
       createBook({status: 'failed', ...UNWRITTEN_FIELDS}),
     );
-    device.server.onPost(/template-result$/).reply(200, createBook());
+    device.server.onPost(/template-result$/).reply(() => {
+      bookServer.book = createBook();
+      return [200, bookServer.book];
+    });
     await turnPages(1);
 
     await pressButton('Use quick result');

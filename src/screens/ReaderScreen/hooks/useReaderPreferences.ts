@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import * as z from 'zod/mini';
+import {z} from 'zod/v3';
 
 import {useActiveSession} from '../../../features/session';
 
