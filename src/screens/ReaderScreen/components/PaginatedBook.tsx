@@ -65,6 +65,8 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
   );
 
   const currentPage = findPage(pages, location);
+  // A title page and the first page after it do not depend on the measurement.
+  const isPageKnown = !isInitializing || location.position <= 1;
   const hasButtons = currentPage.content.kind === 'status';
 
   const renderPage = useCallback(
@@ -87,7 +89,7 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
         typography={typography}
         onMeasure={addLineCounts}
       />
-      {!isInitializing && (
+      {isPageKnown && (
         <PageCurl
           // A new layout renumbers the pages, which must not animate as page turns.
           key={JSON.stringify(layout)}

@@ -12,7 +12,7 @@ interface Measurement {
 interface TextMeasurement {
   /** After a change of typography, the previous measurement holds until the open section has a new one. */
   measurement: Measurement;
-  /** True until the section that the reader opened at can be shown. */
+  /** True until the section that the reader opened at is measured. */
   isInitializing: boolean;
   paragraphsToMeasure: string[];
   addLineCounts: (lineCounts: LineCounts) => void;
