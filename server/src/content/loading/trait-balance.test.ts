@@ -17,9 +17,25 @@ describe('findTraitImbalances', () => {
     expect(findTraitImbalances(createFixtureSet('love', 1))).toEqual([]);
   });
 
+  it('accepts the smaller share that a three-choice question causes', () => {
+    const set = createFixtureSet('love', 1);
+    set.questions[0]?.choices.pop();
+
+    expect(findTraitImbalances(set)).toEqual([]);
+  });
+
+  it('applies narrower limits when every question has four choices', () => {
+    const set = createFixtureSet('love', 1);
+    set.questions[0]!.choices[0]!.traits = ['playful', 'curious'];
+
+    expect(findTraitImbalances(set)[0]).toMatch(
+      /^steady ranks first .* expected 8–18%$/,
+    );
+  });
+
   it('reports a trait that ranks first too rarely', () => {
     expect(findTraitImbalances(createSetWithoutBoldChoices())).toContain(
-      'bold ranks first in 0.00% of answer combinations, expected 8–18%',
+      'bold ranks first in 0.00% of answer combinations, expected 4–22%',
     );
   });
 
