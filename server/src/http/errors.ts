@@ -11,7 +11,6 @@ const STATUS_BY_ERROR_CODE = {
   content_locked: 403,
   quota_exceeded: 403,
   not_found: 404,
-  conflict: 409,
   transfer_required: 409,
   payload_too_large: 413,
   range_not_satisfiable: 416,

@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {expect} from 'vitest';
 import {startServerProcess} from '../support/server-process.ts';
 
 const RETRY_DELAY_MS = 50;
@@ -11,29 +12,33 @@ export async function startCluster(env: NodeJS.ProcessEnv) {
   const statistics = {requestCount: 0, resentRequestCount: 0, killCount: 0};
 
   /** Alternates between the processes and, like the app, resends until one answers. */
-  async function sendRequest(
+  async function sendRequest<Body>(
     token: string,
     method: string,
     path: string,
     body?: object,
-  ) {
-    for (;;) {
-      const {origin} = servers[statistics.requestCount++ % servers.length]!;
-      try {
-        const response = await fetch(`${origin}${path}`, {
-          method,
-          headers: {
-            Authorization: `Bearer ${token}`,
-            'Content-Type': 'application/json',
-          },
-          body: JSON.stringify(body),
-        });
-        return {status: response.status, body: await response.json()};
-      } catch {
-        statistics.resentRequestCount++;
-        await sleep(RETRY_DELAY_MS);
-      }
+  ): Promise<Body> {
+    const {origin} = servers[statistics.requestCount++ % servers.length]!;
+    const result = await fetch(`${origin}${path}`, {
+      method,
+      headers: {
+        Authorization: `Bearer ${token}`,
+        'Content-Type': 'application/json',
+      },
+      body: JSON.stringify(body),
+    })
+      .then(async response => ({
+        status: response.status,
+        text: await response.text(),
+      }))
+      .catch(() => null);
+    if (!result) {
+      statistics.resentRequestCount++;
+      await sleep(RETRY_DELAY_MS);
+      return sendRequest(token, method, path, body);
     }
+    expect(result.status, result.text).toBe(200);
+    return JSON.parse(result.text);
   }
 
   /** Sends SIGKILL to the older process and waits for its replacement. */

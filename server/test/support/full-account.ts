@@ -58,7 +58,7 @@ async function signInWithCode({createClient, mailer}: FullServer) {
 /** Signs up an All-access user who then uses every feature that stores data. */
 export async function createFullAccount(server: FullServer) {
   const session = await signInWithCode(server);
-  const {client, user} = session;
+  const {client} = session;
   await expectSuccess(
     client.patch('/me', {aiConsent: true, reminderTime: '08:30'}),
   );

@@ -32,5 +32,4 @@ export const sessionSchema = z
   .object({token: z.string(), user: userSchema})
   .openapi('Session');
 
-export type CodeVerification = z.infer<typeof codeVerificationSchema>;
 export type Session = z.infer<typeof sessionSchema>;
