@@ -39,5 +39,6 @@ export default defineConfig({
       timeout: 300_000,
       use: {deviceScaleFactor: 2, contextOptions: {reducedMotion: 'reduce'}},
     },
+    {name: 'benchmark', testMatch: '*.benchmark.ts', workers: 1},
   ],
 });
