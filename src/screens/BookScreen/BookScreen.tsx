@@ -14,7 +14,7 @@ import {EmptyBook} from './components/EmptyBook';
 import {TableOfContents} from './components/TableOfContents';
 
 const SKELETON_ROWS: SkeletonRow[] = [
-  {height: 260},
+  {height: 250, width: '55%', alignSelf: 'center'},
   ...Array<SkeletonRow>(3).fill({height: 66}),
 ];
 

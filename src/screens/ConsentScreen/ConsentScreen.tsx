@@ -26,6 +26,7 @@ export const ConsentScreen: FC = () => {
 
   return (
     <Screen
+      hasTallFooter
       footer={
         <>
           <Button

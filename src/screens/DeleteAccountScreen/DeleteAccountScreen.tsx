@@ -28,6 +28,7 @@ export const DeleteAccountScreen: FC = () => {
   return (
     <Screen
       header={<ScreenHeader />}
+      hasTallFooter
       footer={
         <>
           <TextField

@@ -3,7 +3,7 @@ import {useEffect, useState, type FC} from 'react';
 
 import {useAccess} from '../../entities/entitlement';
 import {refreshHome} from '../../entities/home';
-import {TransferSheet, useRestoration} from '../../features/purchase';
+import {RestorationSheets, useRestoration} from '../../features/purchase';
 import type {RouteProps} from '../../shared/routes';
 import {AreaTheme} from '../../shared/ui';
 import {CatalogueView} from './components/CatalogueView';
@@ -32,7 +32,7 @@ export const PaywallScreen: FC<RouteProps<'Paywall'>> = ({route: {params}}) => {
       ) : (
         <CatalogueView offer={offer} restoration={restoration} />
       )}
-      <TransferSheet restoration={restoration} />
+      <RestorationSheets restoration={restoration} />
     </>
   );
 

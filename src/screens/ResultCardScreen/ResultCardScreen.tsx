@@ -19,7 +19,7 @@ import {ResultStory} from './components/ResultStory';
 import {styles} from './styles';
 
 const SKELETON_ROWS: SkeletonRow[] = [
-  {height: 500},
+  {height: 500, width: '85%', alignSelf: 'center'},
   {height: 48, columnCount: 2},
   {height: 54},
 ];
@@ -37,6 +37,7 @@ export const ResultCardScreen: FC<RouteProps<'ResultCard'>> = ({
     <AreaTheme pillId={pillId}>
       <Screen
         header={<ScreenHeader title={t('result.title')} dismissal="close" />}
+        hasTallFooter
         footer={card && <CardActions pillId={pillId} card={card} />}
         contentStyle={styles.content}>
         {card ? (

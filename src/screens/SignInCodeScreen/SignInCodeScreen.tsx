@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Platform} from 'react-native';
 
 import type {RouteProps} from '../../shared/routes';
 import {
@@ -11,6 +12,10 @@ import {
 } from '../../shared/ui';
 import {useCodeForm} from './hooks/useCodeForm';
 import {styles} from './styles';
+
+/** On Android `one-time-code` means a code sent by SMS. */
+const CODE_AUTOCOMPLETE =
+  Platform.OS === 'android' ? 'email-otp' : 'one-time-code';
 
 export const SignInCodeScreen: FC<RouteProps<'SignInCode'>> = ({route}) => {
   const {t} = useTranslation();
@@ -38,7 +43,7 @@ export const SignInCodeScreen: FC<RouteProps<'SignInCode'>> = ({route}) => {
         errorMessage={form.errorMessage}
         autoFocus
         inputMode="numeric"
-        autoComplete="one-time-code"
+        autoComplete={CODE_AUTOCOMPLETE}
         onChangeText={form.handleChange}
         onSubmitEditing={form.handleSubmit}
         style={styles.codeInput}

@@ -27,6 +27,7 @@ export const WelcomeScreen: FC = () => {
     <HeroScreen
       picture={<SvgPicture xml={welcomeScene} />}
       sheetHeight={430}
+      hasTallFooter
       footer={
         <>
           <TextField
@@ -51,7 +52,6 @@ export const WelcomeScreen: FC = () => {
             variant="small"
             color="secondaryText"
             isCentered
-            maxFontSizeMultiplier={1.3}
             style={styles.disclaimer}>
             {t('common.notAdvice')}
           </Text>

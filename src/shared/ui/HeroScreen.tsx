@@ -8,7 +8,7 @@ import {VerticalGradient} from './VerticalGradient';
 
 interface HeroScreenProps extends Pick<
   ScreenProps,
-  'header' | 'footer' | 'children'
+  'header' | 'footer' | 'hasTallFooter' | 'children'
 > {
   picture: ReactNode;
   /** Points needed below the picture; the picture takes the rest of the window. */
@@ -23,6 +23,7 @@ export const HeroScreen: FC<HeroScreenProps> = ({
   sheetHeight,
   header,
   footer,
+  hasTallFooter,
   children,
 }) => {
   const styles = useHeroScreenStyles();
@@ -38,7 +39,8 @@ export const HeroScreen: FC<HeroScreenProps> = ({
     <Screen
       header={header}
       footer={footer}
-      statusBarStyle="light-content"
+      hasTallFooter={hasTallFooter}
+      statusBarStyle="light"
       contentStyle={[styles.content, {paddingTop: sheetOffset}]}
       backdrop={
         <View style={{height: pictureHeight + radii.sheet}}>

@@ -7,6 +7,7 @@ import {
 } from './art/SpotIllustration';
 import {Text} from './Text';
 import {spacing} from './theme';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface IllustratedHeadingProps {
   illustration: SpotIllustrationName;
@@ -19,17 +20,23 @@ export const IllustratedHeading: FC<IllustratedHeadingProps> = ({
   illustration,
   title,
   message,
-}) => (
-  <View style={styles.container}>
-    <View style={styles.row}>
-      <Text role="heading" variant="display" style={styles.title}>
-        {title}
-      </Text>
-      <SpotIllustration name={illustration} heightRatio={0.14} />
+}) => {
+  const isTextLarge = useIsTextLarge();
+
+  return (
+    <View style={styles.container}>
+      <View style={styles.row}>
+        <Text role="heading" variant="display" style={styles.title}>
+          {title}
+        </Text>
+        {!isTextLarge && (
+          <SpotIllustration name={illustration} heightRatio={0.14} />
+        )}
+      </View>
+      <Text color="secondaryText">{message}</Text>
     </View>
-    <Text color="secondaryText">{message}</Text>
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {gap: spacing.sm, paddingVertical: spacing.xs},

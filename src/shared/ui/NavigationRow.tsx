@@ -6,6 +6,7 @@ import {Icon} from './Icon';
 import {ScalePressable} from './ScalePressable';
 import {Text} from './Text';
 import {spacing, useTheme} from './theme';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface NavigationRowProps {
   leading: ReactNode;
@@ -26,6 +27,7 @@ export const NavigationRow: FC<NavigationRowProps> = ({
   secondaryAction,
 }) => {
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
   const {card} = useCardStyles();
 
   return (
@@ -34,7 +36,7 @@ export const NavigationRow: FC<NavigationRowProps> = ({
         aria-label={[caption, title, description].filter(Boolean).join(', ')}
         onPress={onPress}
         style={[card, styles.row]}>
-        {leading}
+        {!isTextLarge && leading}
         <View style={styles.texts}>
           {caption !== undefined && (
             <Text variant="caption" color="primary">

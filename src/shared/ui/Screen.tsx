@@ -1,9 +1,7 @@
-import {useIsFocused} from '@react-navigation/native';
 import type {ComponentRef, FC, PropsWithChildren, ReactNode, Ref} from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
-  StatusBar,
   StyleSheet,
   View,
   type StyleProp,
@@ -12,24 +10,31 @@ import {
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {defineStyles, spacing, useTheme} from './theme';
+import {useScaledWindow} from './useScaledWindow';
+import {useStatusBarStyle, type StatusBarStyle} from './useStatusBarStyle';
 import {VerticalGradient} from './VerticalGradient';
 
 export interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Pinned below the content, inside the safe area and above the keyboard. */
   footer?: ReactNode;
+  /** A footer with several controls scrolls with the content when text is large. */
+  hasTallFooter?: boolean;
   /** Drawn behind everything, including the status bar. */
   backdrop?: ReactNode;
-  statusBarStyle?: 'light-content' | 'dark-content';
+  statusBarStyle?: StatusBarStyle;
   /** Pass false when the content scrolls itself; it then gets no padding. */
   isScrollable?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   scrollRef?: Ref<ComponentRef<typeof ScrollView>>;
 }
 
+const MIN_HEIGHT_FOR_TALL_FOOTER = 480;
+
 export const Screen: FC<ScreenProps> = ({
   header,
   footer,
+  hasTallFooter = false,
   backdrop,
   statusBarStyle,
   isScrollable = true,
@@ -40,20 +45,31 @@ export const Screen: FC<ScreenProps> = ({
   const {colors, isDark} = useTheme();
   const styles = useScreenStyles();
   const insets = useSafeAreaInsets();
-  const isFocused = useIsFocused();
   const bottomPadding = {
     paddingBottom: Math.max(insets.bottom, spacing.sm) + spacing.xxs,
   };
+  const {height} = useScaledWindow();
+  const isFooterPinned = !hasTallFooter || height >= MIN_HEIGHT_FOR_TALL_FOOTER;
+
+  useStatusBarStyle(statusBarStyle ?? (isDark ? 'light' : 'dark'));
+
+  const footerView = footer ? (
+    <View style={[styles.footer, bottomPadding]}>
+      {isScrollable && isFooterPinned && (
+        <View style={styles.scrollEdge}>
+          <VerticalGradient
+            topColor={colors.background}
+            bottomColor={colors.background}
+            topOpacity={0}
+          />
+        </View>
+      )}
+      {footer}
+    </View>
+  ) : null;
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && (
-        <StatusBar
-          barStyle={
-            statusBarStyle ?? (isDark ? 'light-content' : 'dark-content')
-          }
-        />
-      )}
       <View style={StyleSheet.absoluteFill}>{backdrop}</View>
       <View style={{paddingTop: insets.top}}>{header}</View>
       {isScrollable ? (
@@ -62,36 +78,24 @@ export const Screen: FC<ScreenProps> = ({
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
-          contentContainerStyle={[
-            styles.content,
-            !footer && bottomPadding,
-            contentStyle,
-          ]}>
-          {children}
+          contentContainerStyle={styles.scrollContainer}>
+          <View
+            style={[styles.content, !footer && bottomPadding, contentStyle]}>
+            {children}
+          </View>
+          {!isFooterPinned && footerView}
         </ScrollView>
       ) : (
         <View style={[styles.fixedContent, contentStyle]}>{children}</View>
       )}
-      {footer ? (
-        <View style={[styles.footer, bottomPadding]}>
-          {isScrollable && (
-            <View style={styles.scrollEdge}>
-              <VerticalGradient
-                topColor={colors.background}
-                bottomColor={colors.background}
-                topOpacity={0}
-              />
-            </View>
-          )}
-          {footer}
-        </View>
-      ) : null}
+      {isFooterPinned && footerView}
     </KeyboardAvoidingView>
   );
 };
 
 const useScreenStyles = defineStyles(({colors}) => ({
   screen: {flex: 1, backgroundColor: colors.background},
+  scrollContainer: {flexGrow: 1},
   content: {
     flexGrow: 1,
     paddingHorizontal: spacing.gutter,

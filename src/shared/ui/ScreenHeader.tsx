@@ -5,7 +5,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {IconButton} from './IconButton';
 import {Text} from './Text';
-import {sizes, spacing} from './theme';
+import {MAX_BAR_FONT_SCALE, sizes, spacing} from './theme';
 
 interface ScreenHeaderProps {
   title?: string;
@@ -38,7 +38,11 @@ export const ScreenHeader: FC<ScreenHeaderProps> = ({
         {title === undefined ? (
           children
         ) : (
-          <Text role="heading" variant="label" isCentered>
+          <Text
+            role="heading"
+            variant="label"
+            isCentered
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {title}
           </Text>
         )}

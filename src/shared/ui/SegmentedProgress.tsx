@@ -20,6 +20,7 @@ export const SegmentedProgress: FC<SegmentedProgressProps> = ({
 
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

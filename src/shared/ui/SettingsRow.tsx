@@ -6,6 +6,7 @@ import {IconBadge} from './IconBadge';
 import {ScalePressable} from './ScalePressable';
 import {Text} from './Text';
 import {spacing, useTheme} from './theme';
+import {useIsTextLarge} from './useIsTextLarge';
 
 interface SettingsRowProps {
   icon: IconName;
@@ -26,10 +27,11 @@ export const SettingsRow: FC<SettingsRowProps> = ({
   onPress,
 }) => {
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
 
   const content = (
     <>
-      <IconBadge name={icon} />
+      {!isTextLarge && <IconBadge name={icon} />}
       <View style={styles.texts}>
         <Text variant="label" color={isDestructive ? 'error' : 'text'}>
           {label}

@@ -14,6 +14,7 @@ export interface SkeletonRow {
   height: number;
   columnCount?: number;
   width?: `${number}%`;
+  alignSelf?: 'center';
 }
 
 interface SkeletonProps {
@@ -40,8 +41,8 @@ export const Skeleton: FC<SkeletonProps> = ({rows}) => {
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.rows, pulseStyle]}>
-      {rows.map(({height, columnCount = 1, width}, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, {height, width}]}>
+      {rows.map(({columnCount = 1, ...rowStyle}, rowIndex) => (
+        <View key={rowIndex} style={[styles.row, rowStyle]}>
           {Array.from({length: columnCount}, (_, columnIndex) => (
             <View key={columnIndex} style={styles.block} />
           ))}

@@ -2,7 +2,13 @@ import type {FC, ReactNode} from 'react';
 import {StyleSheet, type TextProps as NativeTextProps} from 'react-native';
 import {Text as PaperText} from 'react-native-paper';
 
-import {textStyles, useTheme, type ColorRoles, type TextVariant} from './theme';
+import {
+  MAX_FONT_SCALE,
+  textStyles,
+  useTheme,
+  type ColorRoles,
+  type TextVariant,
+} from './theme';
 
 interface TextProps extends NativeTextProps {
   children: ReactNode;
@@ -12,7 +18,7 @@ interface TextProps extends NativeTextProps {
 }
 
 /** Headings scale less than body text, so that a long word still fits 320 points. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
   title: 1.7,
 };
@@ -28,7 +34,7 @@ export const Text: FC<TextProps> = ({
 
   return (
     <PaperText
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_HEADING_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[
         textStyles[variant],
         {color: colors[color]},

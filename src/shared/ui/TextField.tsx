@@ -6,6 +6,7 @@ import {Text} from './Text';
 import {
   defineStyles,
   fontFamilies,
+  MAX_FONT_SCALE,
   radii,
   sizes,
   spacing,
@@ -35,7 +36,7 @@ export const TextField: FC<TextFieldProps> = ({
       <TextInput
         aria-label={label}
         keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors.secondaryText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

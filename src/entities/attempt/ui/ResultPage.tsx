@@ -12,6 +12,8 @@ import {
   sizes,
   spacing,
   Text,
+  useIsCompactWindow,
+  useIsTextLarge,
 } from '../../../shared/ui';
 import {PillEmblem} from '../../pill';
 import {useAttemptQuery} from '../model/attemptQueries';
@@ -30,6 +32,8 @@ export const ResultPage: FC<ResultPageProps> = ({
   children,
 }) => {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWindow();
+  const isTextLarge = useIsTextLarge();
   const styles = useResultPageStyles();
   const insets = useSafeAreaInsets();
   const attempt = useAttemptQuery(attemptId).data;
@@ -53,13 +57,16 @@ export const ResultPage: FC<ResultPageProps> = ({
                   setIndex: attempt.setIndex,
                 })}
               </Text>
-              <Text role="heading" variant="display" color="onContainer">
+              <Text
+                role="heading"
+                variant={isCompact ? 'title' : 'display'}
+                color="onContainer">
                 {attempt.card.title}
               </Text>
             </>
           )}
         </View>
-        <PillEmblem pillId={pillId} size={56} />
+        {!isTextLarge && <PillEmblem pillId={pillId} size={56} />}
       </View>
       {children}
     </Screen>

@@ -2,13 +2,14 @@ import {useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {useIsOnline} from '../../../shared/lib/useIsOnline';
-import {Text} from '../../../shared/ui';
+import {MAX_BAR_FONT_SCALE, Text} from '../../../shared/ui';
 import {useAudioTrack} from '../hooks/useAudioTrack';
 import {PlaybackControls} from './PlaybackControls';
 import {PlayerBar} from './PlayerBar';
 
 interface ActivePlayerProps {
   audioUrl: string;
+  cacheKey?: string;
   title?: string;
   onRetry: () => void;
   onEnd?: () => void;
@@ -16,13 +17,14 @@ interface ActivePlayerProps {
 
 export const ActivePlayer: FC<ActivePlayerProps> = ({
   audioUrl,
+  cacheKey,
   title,
   onRetry,
   onEnd,
 }) => {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
-  const status = useAudioTrack(audioUrl);
+  const status = useAudioTrack(audioUrl, cacheKey);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);
 
   const handleEnd = (isSuccessful: boolean): void =>
@@ -31,7 +33,10 @@ export const ActivePlayer: FC<ActivePlayerProps> = ({
   if (status.phase === 'preparing') {
     return (
       <PlayerBar>
-        <Text aria-live="polite" variant="smallLabel">
+        <Text
+          aria-live="polite"
+          variant="smallLabel"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t('audio.preparing')}
         </Text>
       </PlayerBar>
@@ -41,7 +46,10 @@ export const ActivePlayer: FC<ActivePlayerProps> = ({
     return (
       <PlayerBar
         action={{icon: 'refresh', label: t('common.retry'), onPress: onRetry}}>
-        <Text role="alert" variant="small">
+        <Text
+          role="alert"
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {t(isOnline ? 'audio.failed' : 'audio.offline')}
         </Text>
       </PlayerBar>

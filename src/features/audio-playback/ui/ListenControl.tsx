@@ -7,6 +7,8 @@ import {ActivePlayer} from './ActivePlayer';
 interface ListenControlProps {
   /** Once listening has started, a new URL starts playing by itself. */
   audioUrl: string;
+  /** Audio with the same key replaces this audio on the phone. Defaults to the URL's path. */
+  cacheKey?: string;
   title?: string;
   shouldAutoPlay?: boolean;
   onEnd?: () => void;
@@ -15,6 +17,7 @@ interface ListenControlProps {
 /** The one player for all audio: a Listen button that becomes the player bar. */
 export const ListenControl: FC<ListenControlProps> = ({
   audioUrl,
+  cacheKey,
   title,
   shouldAutoPlay = false,
   onEnd,
@@ -29,6 +32,7 @@ export const ListenControl: FC<ListenControlProps> = ({
     <ActivePlayer
       key={`${startCount}${audioUrl}`}
       audioUrl={audioUrl}
+      cacheKey={cacheKey}
       title={title}
       onRetry={handleStart}
       onEnd={onEnd}

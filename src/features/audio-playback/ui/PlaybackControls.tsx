@@ -5,7 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 
 import type {AudioTrack} from '../../../shared/services';
-import {darkTheme, palette, spacing, Text} from '../../../shared/ui';
+import {
+  darkTheme,
+  MAX_BAR_FONT_SCALE,
+  palette,
+  spacing,
+  Text,
+} from '../../../shared/ui';
 import {usePlayback} from '../hooks/usePlayback';
 import {PlayerBar} from './PlayerBar';
 
@@ -46,10 +52,17 @@ export const PlaybackControls: FC<PlaybackControlsProps> = ({
         onPress: () => setIsPlaying(!isPlaying),
       }}>
       <View style={styles.labels}>
-        <Text variant="smallLabel" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="smallLabel"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          numberOfLines={1}
+          style={styles.title}>
           {title ?? t(isPlaying ? 'audio.playing' : 'audio.paused')}
         </Text>
-        <Text variant="small" style={styles.progress}>
+        <Text
+          variant="small"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          style={styles.progress}>
           {progressText}
         </Text>
       </View>

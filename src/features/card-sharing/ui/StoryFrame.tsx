@@ -15,7 +15,7 @@ interface StoryFrameProps extends PropsWithChildren {
   glowColor: string;
 }
 
-/** The 9:16 ground of a story, with the logo below its content. */
+/** The 9:16 ground of a story, with its content between the two covered bands. */
 export const StoryFrame: FC<StoryFrameProps> = ({
   backgroundColor,
   glowColor,
@@ -37,7 +37,9 @@ export const StoryFrame: FC<StoryFrameProps> = ({
         bottomOpacity={0.35}
         startOffset={0.5}
       />
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, {marginTop: COVERED_GRID_HEIGHT * scale}]}>
+        {children}
+      </View>
       <View
         style={[
           styles.brand,

@@ -70,7 +70,7 @@ export const AiSourceLabel: FC<AiSourceLabelProps> = ({
         onPress={() => setIsSheetOpen(true)}
         style={styles.label}>
         <Icon name="feather" size={16} color={colors.secondaryText} />
-        <Text variant="small" color="secondaryText">
+        <Text variant="small" color="secondaryText" style={styles.text}>
           {t('report.aiLabel')} ·{' '}
           <Text variant="smallLabel" color="secondaryText" style={styles.link}>
             {t('report.open')}
@@ -105,11 +105,13 @@ export const AiSourceLabel: FC<AiSourceLabelProps> = ({
 
 const styles = StyleSheet.create({
   label: {
+    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xxs,
   },
+  text: {flexShrink: 1},
   link: {textDecorationLine: 'underline'},
 });

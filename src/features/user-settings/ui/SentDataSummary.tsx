@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {SettingsGroup, SettingsRow} from '../../../shared/ui';
+import {useUser} from '../hooks/useUser';
 
 const ROWS = [
   {key: 'sent', icon: 'send-outline'},
@@ -11,9 +12,11 @@ const ROWS = [
 
 export const SentDataSummary: FC = () => {
   const {t} = useTranslation();
+  const provider = useUser()?.languageServiceProvider;
 
   return (
-    <SettingsGroup>
+    <SettingsGroup
+      caption={provider ? undefined : t('consent.captionWithoutProvider')}>
       {ROWS.map(({key, icon}) => (
         <SettingsRow
           key={key}

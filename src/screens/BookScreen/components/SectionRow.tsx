@@ -10,7 +10,13 @@ import {
 import {useAccess} from '../../../entities/entitlement';
 import {useChapterRewrite} from '../../../features/chapter-generation';
 import type {ReadingState} from '../../../shared/api';
-import {Icon, ScalePressable, Text, useTheme} from '../../../shared/ui';
+import {
+  Icon,
+  ScalePressable,
+  Text,
+  useIsTextLarge,
+  useTheme,
+} from '../../../shared/ui';
 import {useBookStyles} from '../styles';
 import {RewriteSheet} from './RewriteSheet';
 
@@ -28,6 +34,7 @@ export const SectionRow: FC<SectionRowProps> = ({
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isTextLarge = useIsTextLarge();
   const styles = useBookStyles();
   const {hasBook, unlockedPillIds} = useAccess();
   const rewritePhase = useChapterRewrite(section).phase;
@@ -75,9 +82,11 @@ export const SectionRow: FC<SectionRowProps> = ({
         aria-label={`${caption}, ${title}, ${description}`}
         onPress={rewritePhase ? () => setIsSheetOpen(true) : onOpen}
         style={styles.row}>
-        <View style={styles.rowEmblem}>
-          <SectionEmblem section={section} size={38} />
-        </View>
+        {!isTextLarge && (
+          <View style={styles.rowEmblem}>
+            <SectionEmblem section={section} size={38} />
+          </View>
+        )}
         <View style={styles.rowTexts}>
           <Text variant="caption" color="primary">
             {caption}

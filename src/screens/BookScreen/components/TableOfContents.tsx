@@ -42,11 +42,15 @@ export const TableOfContents: FC<TableOfContentsProps> = ({book}) => {
   const {hasBook} = useAccess();
   const sections = useBookSections(book);
   const readingState = useReadingState(book);
+  const lastSectionId = getLastSectionId(readingState);
 
   const resumeBook = (shouldListen: boolean): void =>
-    navigation.navigate('Reader', {
-      sectionId: getLastSectionId(readingState),
-      shouldListen,
+    navigation.navigate('Reader', {sectionId: lastSectionId, shouldListen});
+
+  const offerBook = (): void =>
+    navigation.navigate('Paywall', {
+      offer: {kind: 'book'},
+      destination: {name: 'Reader', params: {sectionId: lastSectionId}},
     });
 
   const openSection = ({id, chapter}: BookSection): void => {
@@ -57,6 +61,7 @@ export const TableOfContents: FC<TableOfContentsProps> = ({book}) => {
         offer: chapter
           ? {kind: 'chapter', pillId: chapter.pillId}
           : {kind: 'book'},
+        destination: {name: 'Reader', params: {sectionId: id}},
       });
     }
   };
@@ -74,11 +79,7 @@ export const TableOfContents: FC<TableOfContentsProps> = ({book}) => {
       onPress={() => resumeBook(false)}
     />
   ) : (
-    <Button
-      label={t('book.unlock')}
-      icon="lock-outline"
-      onPress={() => navigation.navigate('Paywall', {offer: {kind: 'book'}})}
-    />
+    <Button label={t('book.unlock')} icon="lock-outline" onPress={offerBook} />
   );
 
   return (

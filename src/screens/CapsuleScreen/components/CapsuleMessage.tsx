@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {formatLongDate} from '../../../entities/daily';
 import {useIsOnline} from '../../../shared/lib/useIsOnline';
-import {FadeIn, spacing, Text} from '../../../shared/ui';
+import {FadeIn, spacing, Text, useIsCompactWindow} from '../../../shared/ui';
 import type {CapsuleStatus} from '../hooks/useCapsuleOpening';
 import {styles} from '../styles';
 
@@ -15,6 +15,7 @@ interface CapsuleMessageProps {
 /** The text below the picture: the insight, or why the capsule is still closed. */
 export const CapsuleMessage: FC<CapsuleMessageProps> = ({status}) => {
   const {t} = useTranslation();
+  const isCompact = useIsCompactWindow();
   const isOnline = useIsOnline();
 
   if (status.phase === 'opened') {
@@ -27,7 +28,7 @@ export const CapsuleMessage: FC<CapsuleMessageProps> = ({status}) => {
           style={styles.caption}>
           {t('daily.capsule.insightCaption')}
         </Text>
-        <Text variant="title" isCentered>
+        <Text variant={isCompact ? 'subtitle' : 'title'} isCentered>
           {status.capsule.insight}
         </Text>
       </FadeIn>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 
 import type {TraitScore} from '../../../shared/api';
-import {Card, Text} from '../../../shared/ui';
+import {Card, MAX_FONT_SCALE, Text} from '../../../shared/ui';
 import {useExplanationStyles} from '../styles';
 
 interface TraitChartProps {
@@ -38,7 +38,9 @@ export const TraitChart: FC<TraitChartProps> = ({traitScores}) => {
             <Text
               variant={isTopTrait ? 'smallLabel' : 'small'}
               color={isTopTrait ? 'text' : 'secondaryText'}
-              style={{width: LABEL_WIDTH * Math.min(fontScale, 2)}}>
+              style={{
+                width: LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE),
+              }}>
               {label}
             </Text>
             <View

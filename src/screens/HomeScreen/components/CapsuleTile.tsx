@@ -22,6 +22,8 @@ import {
   spacing,
   Text,
   ThemeContext,
+  useIsCompactWindow,
+  useIsTextLarge,
 } from '../../../shared/ui';
 
 interface CapsuleTileProps {
@@ -58,7 +60,9 @@ export const CapsuleTile: FC<CapsuleTileProps> = ({home}) => {
   const {t} = useTranslation();
   const styles = useCapsuleTileStyles();
   const navigation = useRootNavigation();
-  const {width, fontScale} = useWindowDimensions();
+  const {width} = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
+  const isTextLarge = useIsTextLarge();
   const summary = getCurrentCapsuleSummary(home, useCurrentTime());
   const isDone = useIsCapsuleDone(summary.today?.id);
 
@@ -76,18 +80,18 @@ export const CapsuleTile: FC<CapsuleTileProps> = ({home}) => {
           <Text variant="caption" style={styles.caption}>
             {caption}
           </Text>
-          <Text variant="title">{title}</Text>
+          <Text variant={isCompact ? 'subtitle' : 'title'}>{title}</Text>
           <Text variant="small" color="secondaryText">
             {quota}
           </Text>
         </View>
       </ThemeContext>
-      <ToyCapsule
-        size={Math.round(
-          (width * PICTURE_WIDTH_RATIO) / Math.max(fontScale, 1),
-        )}
-        state={PICTURE_STATES[summary.state]}
-      />
+      {!isTextLarge && (
+        <ToyCapsule
+          size={Math.round(width * PICTURE_WIDTH_RATIO)}
+          state={PICTURE_STATES[summary.state]}
+        />
+      )}
     </ScalePressable>
   );
 };

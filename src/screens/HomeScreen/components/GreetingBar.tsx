@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {useCurrentTime} from '../../../shared/lib/useCurrentTime';
 import {useRootNavigation} from '../../../shared/routes';
-import {IconButton, Text} from '../../../shared/ui';
+import {IconButton, MAX_BAR_FONT_SCALE, Text} from '../../../shared/ui';
 import {useHomeStyles} from '../styles';
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
@@ -23,7 +23,10 @@ export const GreetingBar: FC = () => {
   return (
     <View style={styles.greetingBar}>
       <View style={styles.greetingTexts}>
-        <Text variant="small" color="secondaryText">
+        <Text
+          variant="small"
+          color="secondaryText"
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {currentTime.format('dddd D MMMM')}
         </Text>
         <Text

@@ -47,12 +47,13 @@ export const PillTile: FC<PillTileProps> = ({progress}) => {
       <Text variant="small" color="onContainer" style={styles.pillStatus}>
         {status}
       </Text>
-      <SegmentedProgress
-        label={setTotal}
-        filledCount={completedSetCount}
-        segmentCount={SETS_PER_PILL}
-        style={styles.pillProgress}
-      />
+      <View aria-hidden style={styles.pillProgress}>
+        <SegmentedProgress
+          label={setTotal}
+          filledCount={completedSetCount}
+          segmentCount={SETS_PER_PILL}
+        />
+      </View>
     </ScalePressable>
   );
 };

@@ -1,6 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
-import type {FC} from 'react';
+import {useRef, type ComponentRef, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {ScrollView} from 'react-native';
+import {useReducedMotion} from 'react-native-reanimated';
 
 import {
   getProductsOptions,
@@ -10,7 +12,7 @@ import {
 } from '../../../features/purchase';
 import type {PaywallOffer} from '../../../shared/routes';
 import {useServices} from '../../../shared/services';
-import {Skeleton, type SkeletonRow} from '../../../shared/ui';
+import {Skeleton, useIsTextLarge, type SkeletonRow} from '../../../shared/ui';
 import {useProductOptions} from '../hooks/useProductOptions';
 import {getOfferText} from '../lib/offers';
 import {CatalogueFallback} from './CatalogueFallback';
@@ -36,6 +38,9 @@ const SKELETON_ROWS: SkeletonRow[] = [
 
 export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
+  const isMotionReduced = useReducedMotion();
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const productsQuery = useQuery(getProductsOptions(useServices().billing));
   const purchases = usePurchases();
   const checkout = useCheckout(restoration.requestTransfer);
@@ -51,6 +56,13 @@ export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
       isRestoreDisabled={checkout.isPending}
     />
   );
+
+  // In the last group, the picker opens behind the footer.
+  const handlePickerLayout = (): void => {
+    if (options.groups.at(-1)?.kind === 'oneTime' && !isTextLarge) {
+      scrollRef.current?.scrollToEnd({animated: !isMotionReduced});
+    }
+  };
 
   if (checkout.data?.status === 'unverified' && purchases.isSyncing) {
     return <UnverifiedView />;
@@ -68,6 +80,7 @@ export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
 
   return (
     <PaywallLayout
+      scrollRef={scrollRef}
       links={links}
       action={
         <CheckoutPanel
@@ -93,7 +106,11 @@ export const CatalogueView: FC<CatalogueViewProps> = ({offer, restoration}) => {
       {isLoading ? (
         <Skeleton rows={SKELETON_ROWS} />
       ) : (
-        <ProductList {...options} isDisabled={checkout.isPending} />
+        <ProductList
+          {...options}
+          isDisabled={checkout.isPending}
+          onPickerLayout={handlePickerLayout}
+        />
       )}
     </PaywallLayout>
   );

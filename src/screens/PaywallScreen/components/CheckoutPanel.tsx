@@ -2,6 +2,7 @@ import {useEffect, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo, View} from 'react-native';
 
+import {useAccess} from '../../../entities/entitlement';
 import {
   findProductPillId,
   getPlanPeriod,
@@ -38,10 +39,13 @@ function getBuyLabel(
     : i18n.t('paywall.book.buy', {price});
 }
 
-function getTerms({productId}: StoreProduct): string {
-  return isPlan(productId)
-    ? i18n.t(`paywall.plans.${getPlanPeriod(productId)}.terms`)
-    : i18n.t('paywall.oneTimeTerms');
+function getTerms({productId}: StoreProduct, isPaid: boolean): string {
+  if (isPlan(productId)) {
+    return i18n.t(`paywall.plans.${getPlanPeriod(productId)}.terms`);
+  }
+  return i18n.t(
+    isPaid ? 'paywall.oneTimeTermsWhenPaid' : 'paywall.oneTimeTerms',
+  );
 }
 
 export const CheckoutPanel: FC<CheckoutPanelProps> = ({
@@ -52,6 +56,7 @@ export const CheckoutPanel: FC<CheckoutPanelProps> = ({
 }) => {
   const {t} = useTranslation();
   const styles = usePaywallStyles();
+  const {isPaid} = useAccess();
   const notice = selectNotice(checkout, purchases);
   const noticeMessage = notice?.message;
   const canRetry =
@@ -93,7 +98,7 @@ export const CheckoutPanel: FC<CheckoutPanelProps> = ({
             onPress={() => checkout.mutate(product.productId)}
           />
           <Text variant="small" color="secondaryText" isCentered>
-            {getTerms(product)}
+            {getTerms(product, isPaid)}
           </Text>
         </>
       )}

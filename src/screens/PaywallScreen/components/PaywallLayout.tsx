@@ -1,36 +1,40 @@
-import type {FC, PropsWithChildren, ReactNode} from 'react';
-import {useWindowDimensions, View} from 'react-native';
+import type {FC, ReactNode} from 'react';
+import {View} from 'react-native';
 
 import {
   Screen,
   ScreenHeader,
+  useScaledWindow,
   useTheme,
   VerticalGradient,
+  type ScreenProps,
 } from '../../../shared/ui';
 import {usePaywallStyles} from '../styles';
 
-interface PaywallLayoutProps extends PropsWithChildren {
+interface PaywallLayoutProps extends Pick<
+  ScreenProps,
+  'scrollRef' | 'children'
+> {
   action?: ReactNode;
   links?: ReactNode;
 }
 
-/** Window heights, divided by the font scale, below which a part scrolls instead of being pinned. */
-const MIN_HEIGHT_FOR_PINNED_ACTION = 500;
 const MIN_HEIGHT_FOR_PINNED_LINKS = 750;
 
 export const PaywallLayout: FC<PaywallLayoutProps> = ({
   action,
   links,
+  scrollRef,
   children,
 }) => {
   const {colors} = useTheme();
   const styles = usePaywallStyles();
-  const {height, fontScale} = useWindowDimensions();
-  const isActionPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_ACTION;
-  const areLinksPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_LINKS;
+  const areLinksPinned =
+    useScaledWindow().height >= MIN_HEIGHT_FOR_PINNED_LINKS;
 
   return (
     <Screen
+      scrollRef={scrollRef}
       header={<ScreenHeader dismissal="close" />}
       backdrop={
         <View style={styles.backdrop}>
@@ -40,17 +44,15 @@ export const PaywallLayout: FC<PaywallLayoutProps> = ({
           />
         </View>
       }
+      hasTallFooter
       footer={
-        isActionPinned && (
-          <View>
-            {action}
-            {areLinksPinned && links}
-          </View>
-        )
+        <View>
+          {action}
+          {areLinksPinned && links}
+        </View>
       }
       contentStyle={styles.content}>
       {children}
-      {!isActionPinned && action}
       {!areLinksPinned && links}
     </Screen>
   );

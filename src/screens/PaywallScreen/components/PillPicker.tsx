@@ -12,6 +12,7 @@ interface PillPickerProps {
   selectedPillId: PillId;
   isDisabled: boolean;
   onSelect: (pillId: PillId) => void;
+  onLayout: () => void;
 }
 
 export const PillPicker: FC<PillPickerProps> = ({
@@ -19,6 +20,7 @@ export const PillPicker: FC<PillPickerProps> = ({
   selectedPillId,
   isDisabled,
   onSelect,
+  onLayout,
 }) => {
   const {t} = useTranslation();
   const styles = usePaywallStyles();
@@ -27,6 +29,7 @@ export const PillPicker: FC<PillPickerProps> = ({
     <View
       role="radiogroup"
       aria-label={t('paywall.pill.choose')}
+      onLayout={onLayout}
       style={styles.pillPicker}>
       {pillIds.map(pillId => (
         <ScalePressable

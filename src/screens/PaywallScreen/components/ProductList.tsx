@@ -13,6 +13,7 @@ import {ProductRow} from './ProductRow';
 
 interface ProductListProps extends ProductOptions {
   isDisabled: boolean;
+  onPickerLayout: () => void;
 }
 
 export const ProductList: FC<ProductListProps> = ({
@@ -22,6 +23,7 @@ export const ProductList: FC<ProductListProps> = ({
   selectablePillIds,
   selectPill,
   isDisabled,
+  onPickerLayout,
 }) => {
   const {t} = useTranslation();
   const styles = usePaywallStyles();
@@ -51,6 +53,7 @@ export const ProductList: FC<ProductListProps> = ({
             selectedPillId={pillId}
             isDisabled={isDisabled}
             onSelect={selectPill}
+            onLayout={onPickerLayout}
           />
         )}
       </ProductRow>

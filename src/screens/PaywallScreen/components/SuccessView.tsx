@@ -8,6 +8,7 @@ import {i18n} from '../../../shared/config';
 import {useRootNavigation, type PaywallParams} from '../../../shared/routes';
 import {useServices} from '../../../shared/services';
 import {Button, Card, FadeIn, Icon, Text, useTheme} from '../../../shared/ui';
+import {formatPillList} from '../lib/formatPillList';
 import {getOfferText} from '../lib/offers';
 import {usePaywallStyles} from '../styles';
 import {OfferHeading} from './OfferHeading';
@@ -18,9 +19,7 @@ function listBenefits({unlockedPillIds, hasBook}: AccessGrant): string[] {
   if (unlockedPillIds.length === zPillId.options.length) {
     benefits.push(i18n.t('paywall.success.benefits.allPills'));
   } else if (unlockedPillIds.length > 0) {
-    const pills = unlockedPillIds
-      .map(pillId => i18n.t(`pill.titles.${pillId}`))
-      .join(', ');
+    const pills = formatPillList(unlockedPillIds);
     benefits.push(i18n.t('paywall.success.benefits.pills', {pills}));
   }
   if (hasBook) {
@@ -39,6 +38,8 @@ function getContinueLabel(destination: PaywallParams['destination']): string {
       return i18n.t('paywall.success.openGuide');
     case 'Quiz':
       return i18n.t('pill.playSet', {setIndex: destination.params.setIndex});
+    case 'Reader':
+      return i18n.t('book.startReading');
     default:
       return i18n.t('paywall.success.continue');
   }

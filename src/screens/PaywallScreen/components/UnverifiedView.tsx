@@ -13,10 +13,7 @@ export const UnverifiedView: FC = () => {
   return (
     <PaywallLayout
       action={
-        <Button
-          label={t('paywall.unverified.dismiss')}
-          onPress={navigation.goBack}
-        />
+        <Button label={t('common.acknowledge')} onPress={navigation.goBack} />
       }>
       <StateMessage
         illustration="mail"

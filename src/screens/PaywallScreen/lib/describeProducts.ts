@@ -2,6 +2,7 @@ import {findProductPillId} from '../../../features/purchase';
 import type {AccessGrant, PillId} from '../../../shared/api';
 import {i18n} from '../../../shared/config';
 import type {StoreProduct} from '../../../shared/services';
+import {formatPillList} from './formatPillList';
 
 interface PlayerProgress {
   access: AccessGrant;
@@ -26,11 +27,10 @@ function describePill(
 }
 
 function describeBook({access, completedPillIds}: PlayerProgress): string {
-  const readableTitles = completedPillIds
-    .filter(pillId => access.unlockedPillIds.includes(pillId))
-    .map(pillId => i18n.t(`pill.titles.${pillId}`));
-  const lastPill = readableTitles.at(-1);
-  if (lastPill === undefined) {
+  const readablePillIds = completedPillIds.filter(pillId =>
+    access.unlockedPillIds.includes(pillId),
+  );
+  if (readablePillIds.length === 0) {
     return i18n.t(
       access.hasAllAccess
         ? 'paywall.book.everyChapter'
@@ -39,15 +39,12 @@ function describeBook({access, completedPillIds}: PlayerProgress): string {
   }
 
   const chapters = i18n.t(
-    readableTitles.length === 1
+    readablePillIds.length === 1
       ? 'paywall.book.oneChapter'
       : 'paywall.book.manyChapters',
-    {
-      otherPills: readableTitles.slice(0, -1).join(', '),
-      lastPill,
-    },
+    {pills: formatPillList(readablePillIds)},
   );
-  return readableTitles.length < completedPillIds.length
+  return readablePillIds.length < completedPillIds.length
     ? i18n.t('paywall.book.otherChapters', {chapters})
     : chapters;
 }

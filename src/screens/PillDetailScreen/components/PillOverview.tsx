@@ -12,6 +12,7 @@ import {
   IconButton,
   ScreenHeader,
   Text,
+  useIsTextLarge,
 } from '../../../shared/ui';
 import {usePlaySet} from '../hooks/usePlaySet';
 import {useSetSummaries, type SetSummary} from '../hooks/useSetSummaries';
@@ -34,8 +35,19 @@ function selectSuggestedSet(summaries: SetSummary[]): SetSummary {
   );
 }
 
+function getPlayAction({
+  draft,
+  result,
+}: SetSummary): 'continueSet' | 'playSetAgain' | 'playSet' {
+  if (draft) {
+    return 'continueSet';
+  }
+  return result ? 'playSetAgain' : 'playSet';
+}
+
 export const PillOverview: FC<PillOverviewProps> = ({pill, progress}) => {
   const {t} = useTranslation();
+  const isTextLarge = useIsTextLarge();
   const navigation = useRootNavigation();
   const playSet = usePlaySet(pill.id);
   const summaries = useSetSummaries(pill, progress);
@@ -67,7 +79,7 @@ export const PillOverview: FC<PillOverviewProps> = ({pill, progress}) => {
       }
       footer={
         <Button
-          label={t(suggestion.draft ? 'pill.continueSet' : 'pill.playSet', {
+          label={t(`pill.${getPlayAction(suggestion)}`, {
             setIndex: suggestion.set.index,
           })}
           icon={suggestion.isLocked ? 'lock-outline' : undefined}
@@ -81,7 +93,7 @@ export const PillOverview: FC<PillOverviewProps> = ({pill, progress}) => {
           </Text>
           <Text color="secondaryText">{t(`pill.taglines.${pill.id}`)}</Text>
         </View>
-        <PillEmblem pillId={pill.id} size={56} />
+        {!isTextLarge && <PillEmblem pillId={pill.id} size={56} />}
       </View>
       {summaries.map(summary => (
         <SetRow key={summary.set.index} pillId={pill.id} summary={summary} />

@@ -6,6 +6,7 @@ import {
   palette,
   ScalePressable,
   Text,
+  useIsCompactWindow,
   useTheme,
 } from '../../../shared/ui';
 import {useQuizStyles} from '../styles';
@@ -24,6 +25,7 @@ export const ChoiceRow: FC<ChoiceRowProps> = ({
   const {colors, isDark} = useTheme();
   const styles = useQuizStyles();
   const {haptics} = useServices();
+  const isCompact = useIsCompactWindow();
   const checkColor = isDark ? colors.onPrimary : palette.accent;
 
   const handlePress = (): void => {
@@ -37,7 +39,11 @@ export const ChoiceRow: FC<ChoiceRowProps> = ({
       aria-label={label}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.choice, isSelected && styles.selectedChoice]}>
+      style={[
+        styles.choice,
+        isCompact && styles.compactChoice,
+        isSelected && styles.selectedChoice,
+      ]}>
       <Icon
         name={isSelected ? 'check-circle' : 'circle-outline'}
         size={22}

@@ -59,6 +59,8 @@ export const ScenarioPlayer: FC<ScenarioPlayerProps> = ({pillId, set}) => {
 
   useEffect(() => {
     scrollRef.current?.scrollTo({y: 0, animated: false});
+    // On a small window the last choice can start out of view.
+    scrollRef.current?.flashScrollIndicators();
     AccessibilityInfo.announceForAccessibility(question.scenario);
   }, [question]);
 
@@ -105,7 +107,7 @@ export const ScenarioPlayer: FC<ScenarioPlayerProps> = ({pillId, set}) => {
           role="heading"
           variant="subtitle"
           color="onContainer"
-          style={!isCompact && styles.largeScenario}>
+          style={isCompact ? styles.compactScenario : styles.scenario}>
           {question.scenario}
         </Text>
         <View

@@ -7,9 +7,10 @@ import {useAccess} from '../../../entities/entitlement';
 import {useOpenSlotMutation} from '../../../entities/rainbow';
 import type {RainbowSlot} from '../../../shared/api';
 import {useIsOnline} from '../../../shared/lib/useIsOnline';
-import {Button, ErrorText, Notice, Text} from '../../../shared/ui';
+import {Button, ErrorText, Text} from '../../../shared/ui';
 import {SkyScreen} from './SkyScreen';
 import {SlotHeading} from './SlotHeading';
+import {UnopenedPanel} from './UnopenedPanel';
 
 interface ClosedPartProps {
   slot: RainbowSlot;
@@ -55,10 +56,13 @@ export const ClosedPart: FC<ClosedPartProps> = ({slot, date}) => {
         {t(`daily.rainbow.slots.${slot}.description`)}
       </Text>
       {!isOnline && (
-        <Notice icon="cloud-off-outline" message={t('daily.rainbow.offline')} />
+        <UnopenedPanel
+          icon="cloud-off-outline"
+          message={t('daily.rainbow.offline')}
+        />
       )}
       {isOnline && !isPaid && (
-        <Notice
+        <UnopenedPanel
           icon="ticket-outline"
           message={t('daily.rainbow.freeSlotNotice', {
             weekday: formatWeekday(date),

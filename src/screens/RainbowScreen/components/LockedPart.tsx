@@ -3,9 +3,10 @@ import {useTranslation} from 'react-i18next';
 
 import type {RainbowSlot} from '../../../shared/api';
 import {useRootNavigation} from '../../../shared/routes';
-import {Button, Notice, Text} from '../../../shared/ui';
+import {Button, Text} from '../../../shared/ui';
 import {SkyScreen} from './SkyScreen';
 import {SlotHeading} from './SlotHeading';
+import {UnopenedPanel} from './UnopenedPanel';
 
 interface LockedPartProps {
   slot: RainbowSlot;
@@ -35,7 +36,10 @@ export const LockedPart: FC<LockedPartProps> = ({slot}) => {
       <Text variant="readingSmall">
         {t(`daily.rainbow.slots.${slot}.description`)}
       </Text>
-      <Notice icon="lock-outline" message={t('daily.rainbow.locked.notice')} />
+      <UnopenedPanel
+        icon="lock-outline"
+        message={t('daily.rainbow.locked.notice')}
+      />
     </SkyScreen>
   );
 };

@@ -31,6 +31,7 @@ export const OpenedPart: FC<OpenedPartProps> = ({part, text, isToday}) => {
         <ListenControl
           key={`${isFocused}${part.audioUrl}`}
           audioUrl={part.audioUrl}
+          cacheKey={`rainbow/${part.slot}`}
         />
       }>
       <FadeIn initialOffsetY={spacing.sm} style={styles.content}>

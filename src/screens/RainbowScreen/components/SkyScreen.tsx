@@ -42,7 +42,7 @@ export const SkyScreen: FC<SkyScreenProps> = ({slot, footer, children}) => {
 
   return (
     <Screen
-      statusBarStyle={isSkyDark ? 'light-content' : 'dark-content'}
+      statusBarStyle={isSkyDark ? 'light' : 'dark'}
       header={
         <ThemeContext value={isSkyDark ? darkTheme : lightTheme}>
           <ScreenHeader title={t('daily.rainbow.title')} />

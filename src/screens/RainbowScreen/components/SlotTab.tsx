@@ -6,6 +6,7 @@ import type {RainbowSlot} from '../../../shared/api';
 import {
   defineStyles,
   Icon,
+  MAX_BAR_FONT_SCALE,
   radii,
   ScalePressable,
   spacing,
@@ -48,7 +49,10 @@ export const SlotTab: FC<SlotTabProps> = ({
           color={colors[color]}
         />
       </View>
-      <Text variant="smallLabel" color={color} maxFontSizeMultiplier={1.5}>
+      <Text
+        variant="smallLabel"
+        color={color}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         {slotName}
       </Text>
     </ScalePressable>

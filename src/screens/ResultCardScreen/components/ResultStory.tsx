@@ -18,7 +18,15 @@ interface ResultStoryProps {
 }
 
 const LARGE_TITLE_MAX_LENGTH = 18;
+const MEDIUM_TITLE_MAX_LENGTH = 30;
 const LARGE_PORTRAIT_MAX_LENGTH = 185;
+
+function getTitleSize(title: string): number {
+  if (title.length <= LARGE_TITLE_MAX_LENGTH) {
+    return 31;
+  }
+  return title.length <= MEDIUM_TITLE_MAX_LENGTH ? 27 : 22;
+}
 
 export const ResultStory: FC<ResultStoryProps> = ({pillId, card}) => {
   const {t} = useTranslation();
@@ -50,7 +58,7 @@ export const ResultStory: FC<ResultStoryProps> = ({pillId, card}) => {
         <StoryText
           role="heading"
           font="heading"
-          size={card.title.length <= LARGE_TITLE_MAX_LENGTH ? 31 : 27}
+          size={getTitleSize(card.title)}
           style={styles.centeredText}>
           {card.title}
         </StoryText>

@@ -2,6 +2,7 @@ import {useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {
+  ReminderPicker,
   useReminderPermissionQuery,
   useRequestReminderPermission,
 } from '../../../features/reminders';
@@ -14,11 +15,9 @@ import {
   useShowSnackbar,
 } from '../../../shared/ui';
 
-const DEFAULT_REMINDER_TIME = '09:00';
-
 export const ReminderSettings: FC = () => {
   const {t} = useTranslation();
-  const {reminders, TimePicker} = useServices();
+  const {reminders} = useServices();
   const showSnackbar = useShowSnackbar();
   const reminderTime = useUser()?.reminderTime ?? null;
   const updateUser = useUpdateUser();
@@ -30,12 +29,6 @@ export const ReminderSettings: FC = () => {
 
   const handleToggle = (shouldRemind: boolean): void =>
     shouldRemind ? setIsPickerOpen(true) : updateUser({reminderTime: null});
-
-  const handleConfirm = (time: string): void => {
-    setIsPickerOpen(false);
-    updateUser({reminderTime: time});
-    requestPermission();
-  };
 
   const handleOpenSystemSettings = (): void => {
     reminders
@@ -82,11 +75,7 @@ export const ReminderSettings: FC = () => {
         )}
       </SettingsGroup>
       {isPickerOpen && (
-        <TimePicker
-          initialTime={reminderTime ?? DEFAULT_REMINDER_TIME}
-          onConfirm={handleConfirm}
-          onCancel={() => setIsPickerOpen(false)}
-        />
+        <ReminderPicker onClose={() => setIsPickerOpen(false)} />
       )}
     </>
   );

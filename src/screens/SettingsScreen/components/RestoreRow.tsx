@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native-paper';
 
-import {TransferSheet, useRestoration} from '../../../features/purchase';
+import {RestorationSheets, useRestoration} from '../../../features/purchase';
 import {SettingsRow} from '../../../shared/ui';
 
 interface RestoreRowProps {
@@ -29,7 +29,7 @@ export const RestoreRow: FC<RestoreRowProps> = ({hasUnclaimedPurchase}) => {
         }
         onPress={isRestoring ? undefined : startRestore}
       />
-      <TransferSheet restoration={restoration} />
+      <RestorationSheets restoration={restoration} />
     </>
   );
 };

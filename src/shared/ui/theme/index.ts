@@ -6,4 +6,10 @@ export {areaTones, palette, type AreaTones} from './palette';
 export {radii, sizes, spacing} from './spacing';
 export {SystemTheme} from './SystemTheme';
 export {darkTheme, lightTheme, ThemeContext, useTheme} from './theme';
-export {fontFamilies, textStyles, type TextVariant} from './typography';
+export {
+  fontFamilies,
+  MAX_BAR_FONT_SCALE,
+  MAX_FONT_SCALE,
+  textStyles,
+  type TextVariant,
+} from './typography';

@@ -10,6 +10,10 @@ export const fontFamilies = {
   readingItalic: 'Literata-Italic',
 } as const;
 
+export const MAX_FONT_SCALE = 2;
+/** For text in a pinned bar, whose height is taken from the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;
+
 export const textStyles = {
   display: {fontFamily: fontFamilies.heading, fontSize: 30, lineHeight: 36},
   title: {fontFamily: fontFamilies.heading, fontSize: 22, lineHeight: 28},

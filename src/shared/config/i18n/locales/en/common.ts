@@ -4,11 +4,12 @@ export const common = {
   close: 'Close',
   dismiss: 'Dismiss',
   cancel: 'Cancel',
+  acknowledge: 'Got it',
   retry: 'Retry',
   loading: 'Loading',
   terms: 'Terms',
   privacy: 'Privacy',
-  notAdvice: 'For self-discovery and entertainment only. Not advice.',
+  notAdvice: 'For self-discovery and entertainment only. Not\u00A0advice.',
   storageError: 'We couldn’t save that on this phone. It may be out of space.',
   linkError: 'We couldn’t open that page on this phone.',
   offline: {

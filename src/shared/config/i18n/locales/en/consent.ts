@@ -8,6 +8,7 @@ export const consent = {
   toggleOnWithProvider: 'Written by {{provider}}',
   toggleOnWithoutProvider: 'Allowed, but no service is connected',
   toggleOff: 'New text comes from Octavo’s library',
+  captionWithoutProvider: 'If a service is connected',
   sent: {
     label: 'What is sent',
     description:

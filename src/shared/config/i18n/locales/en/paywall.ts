@@ -10,7 +10,7 @@ export const paywall = {
     chapter: {
       title: 'Read your {{pill}} chapter',
       message:
-        'It opens with the book and the {{pill}} pill together, or with All-access.',
+        'It needs both the book and the {{pill}} pill, or All-access on its own.',
       successTitle: 'Your chapter is open',
       successMessage: 'Your {{pill}} chapter is waiting in your book.',
     },
@@ -83,13 +83,14 @@ export const paywall = {
     buy: 'Unlock the book for {{price}}',
     noChapter:
       'Your introduction only, for now. Each chapter also needs its pill.',
-    oneChapter: 'Your introduction and your {{lastPill}} chapter.',
-    manyChapters:
-      'Your introduction and your {{otherPills}} and {{lastPill}} chapters.',
+    oneChapter: 'Your introduction and your {{pills}} chapter.',
+    manyChapters: 'Your introduction and your {{pills}} chapters.',
     otherChapters: '{{chapters}} Others need their pill.',
     everyChapter: 'Your introduction, and a chapter for each pill you finish.',
   },
+  pillList: '{{otherPills}} and {{lastPill}}',
   oneTimeTerms: 'Pay once. Adds daily capsules and the full Rainbow.',
+  oneTimeTermsWhenPaid: 'Pay once. It’s yours to keep.',
   statuses: {
     pending: 'Pending',
     owned: 'Owned',
@@ -129,7 +130,6 @@ export const paywall = {
     title: 'Your purchase is safe',
     message:
       'Your store has it, but we couldn’t confirm it yet. We’ll keep trying, even if you leave this page. There’s no need to pay again.',
-    dismiss: 'Got it',
   },
   success: {
     benefits: {
@@ -146,7 +146,9 @@ export const paywall = {
     label: 'Restore purchases',
     description: 'Bring back what you bought before',
     restored: 'Your purchases are restored.',
-    empty: 'Nothing to restore for this store account.',
+    emptyTitle: 'Nothing to restore',
+    emptyMessage:
+      'This phone’s store account has no active Octavo purchases. If you paid with another one, switch to it in your store and restore again.',
     cancelled: 'Restore cancelled.',
     failed:
       'We couldn’t restore your purchases. Check your connection and try again.',

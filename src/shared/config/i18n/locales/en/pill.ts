@@ -30,6 +30,7 @@ export const pill = {
     completed: 'You were {{title}}',
   },
   playSet: 'Play set {{setIndex}}',
+  playSetAgain: 'Play set {{setIndex}} again',
   continueSet: 'Continue set {{setIndex}}',
   replaySet: 'Replay set {{setIndex}}',
   earlierResults: 'All your results',
