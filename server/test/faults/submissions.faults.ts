@@ -13,8 +13,6 @@ const USER_COUNT = 100;
 const ROUND_COUNT = 10;
 const WRITER_DELAY_MS = 500;
 const POLLING_INTERVAL_MS = 1_000;
-/** Later rounds kill later: first during requests, then during generation. */
-const KILL_DELAY_STEP_MS = 80;
 
 /** Gives each card its own title, so that a replaced card is detected. */
 async function startNumberingLanguageService() {
@@ -82,10 +80,16 @@ it('gives each of 1,000 submissions one card while processes are killed', async 
   let retryCount = 0;
   const plays: Promise<Attempt>[] = [];
   for (let roundNumber = 1; roundNumber <= ROUND_COUNT; roundNumber++) {
+    const previousCallCount = languageService.requests.length;
     plays.push(
       ...users.map(({token}) => playQuiz(cluster, token, () => retryCount++)),
     );
-    await sleep(roundNumber * KILL_DELAY_STEP_MS);
+    // Each round kills later in its work, whatever the speed of the machine.
+    await expect
+      .poll(() => languageService.requests.length - previousCallCount, {
+        timeout: 60_000,
+      })
+      .toBeGreaterThanOrEqual(roundNumber * 4);
     await cluster.replaceProcess();
   }
   const receivedAttempts = await Promise.all(plays);
