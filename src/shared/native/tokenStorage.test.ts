@@ -46,14 +46,12 @@ it('rejects when the keychain stores nothing', async () => {
 });
 
 it('returns stored credentials', async () => {
-  jest
-    .mocked(getGenericPassword)
-    .mockResolvedValue({
-      username: 'user-1',
-      password: 'token-1',
-      service: 'app.octavo.session',
-      storage: 'keychain',
-    });
+  jest.mocked(getGenericPassword).mockResolvedValue({
+    username: 'user-1',
+    password: 'token-1',
+    service: 'app.octavo.session',
+    storage: 'keychain',
+  });
 
   expect(await tokenStorage.getCredentials('session')).toEqual({
     userId: 'user-1',

@@ -5,8 +5,7 @@ export interface AudioDownload {
 }
 
 export type AudioDownloadResult =
-  | {status: 'stored'}
-  | {status: 'refused'; httpStatus: number};
+  {status: 'stored'} | {status: 'refused'; httpStatus: number};
 
 /** File names are relative to the cache directory, whose absolute path changes between iOS updates. */
 export interface AudioFileCache {

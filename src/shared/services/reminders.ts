@@ -7,6 +7,6 @@ export interface Reminders {
   getPermission(): Promise<ReminderPermission>;
   requestPermission(): Promise<ReminderPermission>;
   openSystemSettings(): Promise<void>;
-  /** Calls `listener` when a reminder is pressed. Returns the unsubscribe function. */
+  /** Calls `listener` when a reminder is pressed while the app runs. Returns the unsubscribe function. */
   onPress(listener: () => void): () => void;
 }

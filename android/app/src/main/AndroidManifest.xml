@@ -7,7 +7,6 @@
     <!-- Libraries declare these for features that the app does not use. -->
     <uses-permission android:name="android.permission.ACCESS_NOTIFICATION_POLICY" tools:node="remove" />
     <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
-    <uses-permission android:name="android.permission.BROADCAST_CLOSE_SYSTEM_DIALOGS" tools:node="remove" />
     <uses-permission android:name="android.permission.DOWNLOAD_WITHOUT_NOTIFICATION" tools:node="remove" />
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
@@ -39,11 +38,10 @@
         </intent-filter>
       </activity>
 
-      <!-- Runs during audio playback. notifee's default type, shortService, allows no background audio. -->
+      <!-- Runs during audio playback. react-native-notify-kit declares it without a type. -->
       <service
         android:name="app.notifee.core.ForegroundService"
         android:exported="false"
-        android:foregroundServiceType="mediaPlayback"
-        tools:replace="android:foregroundServiceType" />
+        android:foregroundServiceType="mediaPlayback" />
     </application>
 </manifest>

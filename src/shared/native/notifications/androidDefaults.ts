@@ -1,7 +1,6 @@
-import type {NotificationAndroid} from '@notifee/react-native';
+import type {NotificationAndroid} from 'react-native-notify-kit';
 
 export const ANDROID_DEFAULTS: NotificationAndroid = {
   smallIcon: 'ic_notification',
-  // Without a press action, pressing the notification does not open the app.
   pressAction: {id: 'default'},
 };

@@ -1,11 +1,11 @@
-import notifee, {type Event} from '@notifee/react-native';
+import notifee, {type Event} from 'react-native-notify-kit';
 
 export interface NotificationEvents {
   /** Calls `listener` for foreground and background events. Returns the unsubscribe function. */
   subscribe(listener: (event: Event) => void): () => void;
 }
 
-/** notifee accepts one background handler, which must be registered while the entry module loads. */
+/** The library accepts one background handler, which must be registered while the entry module loads. */
 export function createNotificationEvents(): NotificationEvents {
   const listeners = new Set<(event: Event) => void>();
 

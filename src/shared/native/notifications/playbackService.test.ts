@@ -1,13 +1,13 @@
 import notifee, {
   AndroidForegroundServiceType,
   EventType,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 
 import {createNotificationEvents} from './notificationEvents';
 import {createPlaybackService} from './playbackService';
 
-jest.mock('@notifee/react-native', () =>
-  jest.requireActual('@notifee/react-native/jest-mock'),
+jest.mock('react-native-notify-kit', () =>
+  jest.requireActual('react-native-notify-kit/jest-mock'),
 );
 
 const mockNotifee = jest.mocked(notifee);

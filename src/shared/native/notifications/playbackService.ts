@@ -1,7 +1,7 @@
 import notifee, {
   AndroidForegroundServiceType,
   AndroidImportance,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 
 import {i18n} from '../../config';
 import {createSerialQueue} from '../createSerialQueue';

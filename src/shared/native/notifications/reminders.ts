@@ -4,7 +4,7 @@ import notifee, {
   EventType,
   TriggerType,
   type Notification,
-} from '@notifee/react-native';
+} from 'react-native-notify-kit';
 import moment, {type Moment} from 'moment';
 import {Linking, Platform} from 'react-native';
 
@@ -68,8 +68,6 @@ export function createReminders(
 ): Reminders {
   // A cancellation must not interleave with the 30 calls of an earlier `schedule`.
   const enqueueTask = createSerialQueue();
-  // iOS reports the press that launched the app as an ordinary event.
-  let isLaunchPressHandled = Platform.OS === 'ios';
 
   async function getPermission(): Promise<ReminderPermission> {
     const {authorizationStatus} = await notifee.getNotificationSettings();
@@ -84,16 +82,6 @@ export function createReminders(
       return isRequested ? 'denied' : 'undetermined';
     }
     return (await notifee.isChannelBlocked(CHANNEL_ID)) ? 'denied' : 'granted';
-  }
-
-  async function reportLaunchPress(listener: () => void): Promise<void> {
-    if (isLaunchPressHandled) {
-      return;
-    }
-    isLaunchPressHandled = true;
-    if (isReminder((await notifee.getInitialNotification())?.notification)) {
-      listener();
-    }
   }
 
   return {
@@ -118,7 +106,6 @@ export function createReminders(
         : Linking.openSettings(),
 
     onPress(listener) {
-      void reportLaunchPress(listener);
       return events.subscribe(({type, detail}) => {
         if (type === EventType.PRESS && isReminder(detail.notification)) {
           listener();
