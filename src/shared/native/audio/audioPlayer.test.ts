@@ -1,3 +1,4 @@
+import {DeviceEventEmitter} from 'react-native';
 import Sound from 'react-native-sound';
 
 import {createAudioPlayer} from './audioPlayer';
@@ -32,6 +33,10 @@ async function loadTrack(loadError: unknown = null) {
   );
   return {track, sound, startService, stopService};
 }
+
+beforeEach(() => {
+  jest.useFakeTimers();
+});
 
 it('loads the cached file by absolute path', async () => {
   await loadTrack();
@@ -95,13 +100,43 @@ it.each(['pause', 'release'] as const)(
   },
 );
 
-it('stops the playback service at the end of the track', async () => {
+it('keeps the playback service for the next track when a finished one is released', async () => {
   const {track, sound, stopService} = await loadTrack();
   sound.play.mockImplementation(onEnd => onEnd(true));
-
   track.play(jest.fn());
 
+  track.release();
+
+  expect(stopService).not.toHaveBeenCalled();
+});
+
+it('stops the playback service 10 seconds after the end of the track', async () => {
+  const {track, sound, stopService} = await loadTrack();
+  sound.play.mockImplementation(onEnd => onEnd(true));
+  track.play(jest.fn());
+
+  jest.advanceTimersByTime(10_000);
+
   expect(stopService).toHaveBeenCalledTimes(1);
+});
+
+it('pauses again when the library restarts a paused track', async () => {
+  const {track, sound} = await loadTrack();
+  track.play(jest.fn());
+  track.pause();
+
+  DeviceEventEmitter.emit('onPlayChange', {isPlaying: true});
+
+  expect(sound.pause).toHaveBeenCalledTimes(2);
+});
+
+it('keeps playing when the library reports a requested start', async () => {
+  const {track, sound} = await loadTrack();
+  track.play(jest.fn());
+
+  DeviceEventEmitter.emit('onPlayChange', {isPlaying: true});
+
+  expect(sound.pause).not.toHaveBeenCalled();
 });
 
 it('pauses from the playback notification', async () => {

@@ -1,8 +1,12 @@
+import {DeviceEventEmitter} from 'react-native';
 import Sound from 'react-native-sound';
 
 import type {AudioPlayer, AudioTrack} from '../../services';
 import type {PlaybackService} from '../notifications/playbackService';
 import {getAudioPath} from './audioDirectory';
+
+/** Android refuses to start the playback service from the background, so it outlasts a track. */
+const NEXT_TRACK_TIMEOUT_MS = 10_000;
 
 function loadSound(fileName: string): Promise<Sound> {
   return new Promise((resolve, reject) => {
@@ -25,9 +29,21 @@ function createTrack(
   sound: Sound,
   playbackService: PlaybackService | null,
 ): AudioTrack {
+  let isPlayRequested = false;
   let stopService: (() => void) | undefined;
 
+  // After a call or a change of output, the library restarts even a paused or finished sound.
+  const playStateSubscription = DeviceEventEmitter.addListener(
+    'onPlayChange',
+    () => {
+      if (!isPlayRequested) {
+        sound.pause();
+      }
+    },
+  );
+
   function pauseTrack(): void {
+    isPlayRequested = false;
     sound.pause();
     stopService?.();
   }
@@ -36,9 +52,14 @@ function createTrack(
     durationSeconds: sound.getDuration(),
 
     play(onEnd) {
+      isPlayRequested = true;
       stopService = playbackService?.start({onPausePress: pauseTrack});
       sound.play(isSuccessful => {
-        stopService?.();
+        isPlayRequested = false;
+        if (stopService) {
+          setTimeout(stopService, NEXT_TRACK_TIMEOUT_MS);
+          stopService = undefined;
+        }
         onEnd(isSuccessful);
       });
     },
@@ -62,6 +83,7 @@ function createTrack(
     },
 
     release() {
+      playStateSubscription.remove();
       sound.release();
       stopService?.();
     },
