@@ -38,6 +38,11 @@ export async function openLoveCard() {
   await pressButton(/You were The Harbour Light/);
 }
 
+export async function startListening() {
+  await pressButton('Listen');
+  await screen.findByText('Listening');
+}
+
 /** Signs in as `device.home.user`, from Welcome. */
 export async function signIn(device: TestDevice) {
   device.server.onPost('/auth/code').reply(204);

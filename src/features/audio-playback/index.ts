@@ -1,1 +1,2 @@
+export {useAudioPrefetch} from './hooks/useAudioPrefetch';
 export {ListenControl} from './ui/ListenControl';

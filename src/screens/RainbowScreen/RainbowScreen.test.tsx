@@ -7,7 +7,7 @@ import {
 import {createRainbowDay} from '../../../test/fixtures/daily';
 import {createErrorBody} from '../../../test/fixtures/errors';
 import {createAccess, createHome} from '../../../test/fixtures/home';
-import {pressButton} from '../../../test/userActions';
+import {pressButton, startListening} from '../../../test/userActions';
 import {zRainbowSlot} from '../../shared/api';
 
 async function openRainbow({
@@ -141,6 +141,33 @@ describe('for a paid player', () => {
 
     expect(server.history.put).toMatchObject([
       {params: {useFreeSlot: 'false'}},
+    ]);
+  });
+
+  it('keeps the audio of Morning when Midday is played', async () => {
+    const device = await openRainbow({isPaid: true});
+    await startListening();
+
+    await selectTab('Midday');
+    await startListening();
+
+    expect(device.services.audioFiles.listFiles()).toHaveLength(2);
+  });
+
+  it('replaces the audio of an earlier date’s Morning', async () => {
+    const device = await openRainbow({isPaid: true});
+    await startListening();
+    jest.setSystemTime(new Date('2027-01-05T09:00'));
+    device.home = createHome({access: device.home.access});
+    device.server
+      .onGet('/rainbow/today')
+      .reply(200, createRainbowDay('morning'));
+
+    await device.returnToForeground();
+    await startListening();
+
+    expect(device.services.audioFiles.listFiles()).toEqual([
+      expect.stringContaining('2027-01-05'),
     ]);
   });
 

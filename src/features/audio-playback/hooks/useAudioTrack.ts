@@ -1,5 +1,7 @@
+import {useQueryClient} from '@tanstack/react-query';
 import {useEffect, useState} from 'react';
 
+import {refreshHome} from '../../../entities/home';
 import {useServices, type AudioTrack} from '../../../shared/services';
 import {useActiveSession} from '../../session';
 import {loadAudioTrack} from '../lib/loadAudioTrack';
@@ -10,21 +12,30 @@ type TrackStatus =
   | {phase: 'ready'; track: AudioTrack};
 
 /** Loads the track on mount and releases it on unmount. */
-export function useAudioTrack(audioUrl: string): TrackStatus {
+export function useAudioTrack(
+  audioUrl: string,
+  cacheKey?: string,
+): TrackStatus {
   const services = useServices();
+  const queryClient = useQueryClient();
   const {credentials} = useActiveSession();
   const [status, setStatus] = useState<TrackStatus>({phase: 'preparing'});
 
   useEffect(() => {
-    const loading = loadAudioTrack(services, credentials, audioUrl).then(
+    const source = {audioUrl, cacheKey};
+    const loading = loadAudioTrack(services, credentials, source).then(
       track => {
         setStatus({phase: 'ready', track});
         return track;
       },
-      () => setStatus({phase: 'failed'}),
+      () => {
+        setStatus({phase: 'failed'});
+        // Downloads bypass the API client, so Home reveals an ended session or a refund.
+        void refreshHome(queryClient);
+      },
     );
     return () => void loading.then(track => track?.release());
-  }, [services, credentials, audioUrl]);
+  }, [services, credentials, audioUrl, cacheKey, queryClient]);
 
   return status;
 }

@@ -3,38 +3,16 @@ import type {
   AudioTrack,
   Credentials,
 } from '../../../shared/services';
+import {cacheAudioFile, type AudioSource} from './cacheAudioFile';
 
-function getFileNamePrefix(userId: string, urlPart: string): string {
-  return `${userId}${urlPart.replace(/\W/g, '-')}`;
-}
-
-/**
- * Loads the cached file for `audioUrl`, downloading it first when it is missing. The URL's query
- * holds the text revision, so a rewritten text gets a new file and its old one is removed.
- */
 export async function loadAudioTrack(
-  {
-    audioFiles,
-    audioPlayer,
-    config,
-  }: Pick<AppServices, 'audioFiles' | 'audioPlayer' | 'config'>,
-  {userId, token}: Credentials,
-  audioUrl: string,
+  services: AppServices,
+  credentials: Credentials,
+  source: AudioSource,
 ): Promise<AudioTrack> {
-  const fileName = `${getFileNamePrefix(userId, audioUrl)}.mp3`;
+  const {audioFiles, audioPlayer} = services;
+  const fileName = await cacheAudioFile(services, credentials, source);
 
-  if (!(await audioFiles.hasFile(fileName))) {
-    const [path] = audioUrl.split('?');
-    await audioFiles.removeFiles(getFileNamePrefix(userId, `${path}?`));
-    const download = await audioFiles.downloadFile({
-      url: config.apiUrl + audioUrl,
-      token,
-      fileName,
-    });
-    if (download.status === 'refused') {
-      throw new Error(`GET ${path} returned status ${download.httpStatus}`);
-    }
-  }
   return audioPlayer.loadTrack(fileName).catch(async (error: unknown) => {
     // Retry then downloads the file again instead of decoding the same bytes.
     await audioFiles.removeFiles(fileName);
