@@ -2,7 +2,12 @@ import {screen} from '@testing-library/react-native';
 
 import {createTestDevice} from '../../test/createTestDevice';
 import {createPillList} from '../../test/fixtures/quiz';
-import {pressButton, selectChoice, startQuiz} from '../../test/userActions';
+import {
+  pressButton,
+  selectChoice,
+  signOut,
+  startQuiz,
+} from '../../test/userActions';
 
 const KEY_PREFIX = 'users/00000000-0000-4000-8000-000000000001/v1';
 
@@ -74,6 +79,20 @@ it('tells the user when an answer cannot be stored', async () => {
     .mockRejectedValue(new Error('Disk full'));
 
   await selectChoice('Choice 1A');
+
+  expect(
+    await screen.findByText(/couldn’t save that on this phone/),
+  ).toBeOnTheScreen();
+});
+
+it('tells the user when sign-out cannot remove the session from the keychain', async () => {
+  const device = createTestDevice();
+  await device.launchSignedIn();
+  jest
+    .spyOn(device.services.tokenStorage, 'removeCredentials')
+    .mockRejectedValue(new Error('Keystore unavailable'));
+
+  await signOut();
 
   expect(
     await screen.findByText(/couldn’t save that on this phone/),

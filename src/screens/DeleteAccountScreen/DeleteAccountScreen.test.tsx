@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createErrorBody} from '../../../test/fixtures/errors';
-import {pressButton, typeText} from '../../../test/userActions';
+import {createUser} from '../../../test/fixtures/home';
+import {pressButton, signIn, typeText} from '../../../test/userActions';
 
 async function openDeletionScreen() {
   const device = createTestDevice();
@@ -79,4 +80,32 @@ it('requests no sign-in code while the deletion is unconfirmed', async () => {
 
   await screen.findByRole('button', {name: 'Retry'});
   expect(device.getRequestBodies('POST', '/auth/code')).toEqual([]);
+});
+
+describe('when the keychain cannot remove a confirmed deletion', () => {
+  async function signInAfterDeletion() {
+    const device = await openDeletionScreen();
+    jest
+      .spyOn(device.services.tokenStorage, 'removeCredentials')
+      .mockRejectedValue(new Error('Keystore unavailable'));
+    await confirmDeletion();
+    device.home.user = createUser({id: '00000000-0000-4000-8000-000000000002'});
+    await signIn(device);
+    return device;
+  }
+
+  it('allows a new sign-in', async () => {
+    await signInAfterDeletion();
+
+    expect(await screen.findByText('Your eight pills')).toBeVisible();
+  });
+
+  it('keeps the new session after a restart', async () => {
+    const device = await signInAfterDeletion();
+    await screen.findByText('Your eight pills');
+
+    await device.restart();
+
+    expect(await screen.findByText('Your eight pills')).toBeVisible();
+  });
 });

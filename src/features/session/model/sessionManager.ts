@@ -78,8 +78,8 @@ export function createSessionManager(
     clearedCollection?: RecordCollection,
   ): Promise<void> {
     cleanup = Promise.allSettled([
-      tokenStorage.removeCredentials('session'),
-      records.closeAndClear(clearedCollection),
+      tokenStorage.removeCredentials('session').catch(onStorageError),
+      records.closeAndClear(clearedCollection).catch(onStorageError),
       audioFiles.removeFiles(credentials.userId),
       reminders.cancel(),
     ]);
@@ -100,10 +100,10 @@ export function createSessionManager(
         readCredentials('session'),
         readCredentials('pendingDeletion'),
       ]);
-      if (deletedCredentials) {
-        await endSession(createSession(deletedCredentials), 'deletionPending');
-      } else if (credentials) {
+      if (credentials && credentials.userId !== deletedCredentials?.userId) {
         setStatus({phase: 'signedIn', session: createSession(credentials)});
+      } else if (deletedCredentials) {
+        await endSession(createSession(deletedCredentials), 'deletionPending');
       } else {
         setStatus({phase: 'signedOut'});
       }
@@ -156,7 +156,10 @@ export function createSessionManager(
           throw error;
         }
       }
-      await tokenStorage.removeCredentials('pendingDeletion');
+      // An entry that stays in the keychain only repeats the request, so it must not block sign-in.
+      await tokenStorage
+        .removeCredentials('pendingDeletion')
+        .catch(onStorageError);
       if (status.phase === 'signedOut') {
         setStatus({phase: 'signedOut', notice: 'deletionConfirmed'});
       }
