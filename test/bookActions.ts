@@ -1,8 +1,9 @@
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {fireEvent, screen, within} from '@testing-library/react-native';
 import {Dimensions, StyleSheet} from 'react-native';
 
 import type {LoadedBook} from '../src/entities/book';
 import type {AccessGrant} from '../src/shared/api';
+import {advanceTime} from './advanceTime';
 import {createTestDevice} from './createTestDevice';
 import {createBook} from './fixtures/book';
 import {createAccess, createPillProgress} from './fixtures/home';
@@ -36,10 +37,6 @@ export async function launchWithBook(
   await device.launchSignedIn();
   await advanceTime();
   return {device, bookServer};
-}
-
-export async function advanceTime(durationMs = 1_000) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function openBook() {

@@ -1,9 +1,11 @@
 import {act, render, screen} from '@testing-library/react-native';
+import {CanceledError} from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import {AppState, type AppStateStatus} from 'react-native';
 
 import {App} from '../src/app';
 import type {Home} from '../src/shared/api';
+import {advanceTime} from './advanceTime';
 import {createFakeServices} from './createFakeServices';
 import {createHome} from './fixtures/home';
 import {createPillList} from './fixtures/quiz';
@@ -22,10 +24,9 @@ function createEmitter<Value>() {
 
 /**
  * A phone with fake services and a mocked HTTP server. The server answers Home from `device.home`,
- * and also the pills, their illustrations and `PATCH /me`. Storage survives `restart`. Timers are fake.
+ * and also the pills, their illustrations and `PATCH /me`. Storage survives `restart`.
  */
 export function createTestDevice(homeOverrides: Partial<Home> = {}) {
-  jest.useFakeTimers();
   let isOnline = true;
   const connectivity = createEmitter<boolean>();
   const appState = createEmitter<AppStateStatus>();
@@ -76,6 +77,25 @@ export function createTestDevice(homeOverrides: Partial<Home> = {}) {
       await appState.emit('background');
       await appState.emit('active');
     },
+    /** Withholds the next response for `path` until the returned function is called. */
+    deferNextResponse(path: string) {
+      const {interceptors} = services.httpClient;
+      let releaseResponse = () => {};
+      const interceptorId = interceptors.response.use(async response => {
+        if (response.config.url === path) {
+          interceptors.response.eject(interceptorId);
+          await new Promise<void>(resolve => (releaseResponse = resolve));
+          if (response.config.signal?.aborted) {
+            throw new CanceledError();
+          }
+        }
+        return response;
+      });
+      return () => {
+        releaseResponse();
+        return advanceTime(100);
+      };
+    },
     getRequestBodies: (method: string, path: string | RegExp) =>
       server.history[method.toLowerCase() as 'get']
         .filter(request =>
@@ -94,11 +114,9 @@ export function createTestDevice(homeOverrides: Partial<Home> = {}) {
       200,
       createPillList(device.home.access.current.unlockedPillIds),
     ]);
-  server
-    .onGet(/illustrations$/)
-    .reply(200, {
-      illustrations: {scene: '<svg viewBox="0 0 400 300"><rect/></svg>'},
-    });
+  server.onGet(/illustrations$/).reply(200, {
+    illustrations: {scene: '<svg viewBox="0 0 400 300"><rect/></svg>'},
+  });
   server.onPatch('/me').reply(({data}) => {
     device.home.user = {
       ...device.home.user,

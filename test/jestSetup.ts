@@ -6,3 +6,8 @@ jest.mock(
 );
 
 setUpTests();
+
+// Resets the clock to `fakeTimers.now` of the Jest configuration.
+beforeEach(() => {
+  jest.useFakeTimers();
+});

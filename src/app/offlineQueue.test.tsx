@@ -1,5 +1,6 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {advanceTime} from '../../test/advanceTime';
 import {createTestDevice} from '../../test/createTestDevice';
 import {createErrorBody} from '../../test/fixtures/errors';
 import {
@@ -63,7 +64,7 @@ it('doubles the delay between retries', async () => {
   });
 
   await device.setOnline(true);
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(requestTimes.map(time => time - requestTimes[0])).toEqual([
     0, 1_000, 3_000, 7_000,
@@ -85,7 +86,7 @@ it('sends nothing else until an offline AI opt-out is acknowledged', async () =>
   device.server.resetHistory();
 
   await device.setOnline(true);
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
 
   expect(
     new Set(device.server.history.map(({method, url}) => `${method} ${url}`)),
@@ -116,7 +117,7 @@ it.each([
     device.server.onPut(ATTEMPT_PATH).reply(status, createErrorBody(code));
 
     await device.setOnline(true);
-    await act(() => jest.advanceTimersByTimeAsync(1_500));
+    await advanceTime(1_500);
 
     expect(device.getRequestBodies('PUT', ATTEMPT_PATH)).toMatchObject([
       {pillId: 'love'},

@@ -1,5 +1,6 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
+import {advanceTime} from '../../test/advanceTime';
 import {createTestDevice} from '../../test/createTestDevice';
 import {createErrorBody} from '../../test/fixtures/errors';
 import {
@@ -53,14 +54,14 @@ async function deliverLateResponse(response: [number, unknown]) {
   await screen.findByText('Your eight pills');
 
   sendResponse();
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
 }
 
 it('submits a queued quiz once when the same user signs in after a 401', async () => {
   const device = await expireSessionWithQueuedSubmission();
 
   await signIn(device);
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
 
   expect(device.server.history.put).toHaveLength(1);
 });
@@ -111,7 +112,7 @@ it.each([
   device.server.onGet('/home').reply(status, body);
 
   await device.returnToForeground();
-  await act(() => jest.advanceTimersByTimeAsync(5_000));
+  await advanceTime(5_000);
 
   expect(screen.getByText('Your eight pills')).toBeVisible();
 });
@@ -129,4 +130,15 @@ it('reports a device time zone that differs from the stored one', async () => {
       {timezone: createUser().timezone},
     ]),
   );
+});
+
+it('reports the device time zone of a restored session that has no cached user', async () => {
+  const device = createTestDevice({
+    user: createUser({timezone: 'Pacific/Chatham'}),
+  });
+
+  await device.launchSignedIn();
+  await advanceTime();
+
+  expect(device.getRequestBodies('PATCH', '/me')).toHaveLength(1);
 });

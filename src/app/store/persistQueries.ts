@@ -9,6 +9,22 @@ const zStoredQuery = z.object({
   updatedAt: z.number(),
 });
 
+type StoredQuery = z.infer<typeof zStoredQuery>;
+
+const TIMESTAMP_TOLERANCE_MS = 60_000;
+
+/** True for a poll that changed nothing but `updatedAt`. The cache keeps the identity of equal data. */
+function isRedundantWrite(
+  previous: StoredQuery | undefined,
+  next: StoredQuery,
+): boolean {
+  return (
+    previous !== undefined &&
+    previous.data === next.data &&
+    Math.abs(next.updatedAt - previous.updatedAt) < TIMESTAMP_TOLERANCE_MS
+  );
+}
+
 /** Fills the cache from the phone, then stores each query whenever it succeeds. Nothing expires. */
 export async function persistQueries(
   queryClient: QueryClient,
@@ -20,15 +36,17 @@ export async function persistQueries(
   }
 
   queryClient.getQueryCache().subscribe(event => {
+    if (event.type !== 'updated' || event.action.type !== 'success') {
+      return;
+    }
     const {queryHash, state} = event.query;
-    if (event.type === 'removed') {
-      records.removeRecord('queries', queryHash);
-    } else if (event.type === 'updated' && event.action.type === 'success') {
-      const storedQuery: z.infer<typeof zStoredQuery> = {
-        queryKey: event.query.queryKey as unknown[],
-        data: state.data,
-        updatedAt: state.dataUpdatedAt,
-      };
+    const storedQuery: StoredQuery = {
+      queryKey: event.query.queryKey as unknown[],
+      data: state.data,
+      updatedAt: state.dataUpdatedAt,
+    };
+    if (!isRedundantWrite(storedQueries[queryHash], storedQuery)) {
+      storedQueries[queryHash] = storedQuery;
       records.writeRecord('queries', queryHash, storedQuery);
     }
   });

@@ -5,6 +5,7 @@ import {useDailySync} from './useDailySync';
 import {useHomeSync} from './useHomeSync';
 import {usePurchaseSync} from './usePurchaseSync';
 import {useQuizPrefetch} from './useQuizPrefetch';
+import {useResultPrefetch} from './useResultPrefetch';
 import {useTimezoneSync} from './useTimezoneSync';
 
 /** A component, so that the state of these hooks never re-renders the navigator. */
@@ -12,6 +13,7 @@ export const BackgroundSync: FC = () => {
   useHomeSync();
   useTimezoneSync();
   useQuizPrefetch();
+  useResultPrefetch();
   useDailySync();
   useBookSync();
   usePurchaseSync();

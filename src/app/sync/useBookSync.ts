@@ -5,8 +5,7 @@ import {getBookQueryOptions, refreshBook} from '../../entities/book';
 import {useAccess} from '../../entities/entitlement';
 import {useHomeQuery} from '../../entities/home';
 import {useApi} from '../../shared/api';
-
-const CHAPTER_POLL_INTERVAL_MS = 3_000;
+import {BACKGROUND_POLL_INTERVAL_MS} from '../../shared/config';
 
 /** Keeps every readable chapter on the phone. */
 export function useBookSync(): void {
@@ -15,7 +14,7 @@ export function useBookSync(): void {
   const pills = useHomeQuery().data?.pills;
 
   useQuery({
-    ...getBookQueryOptions(useApi(), CHAPTER_POLL_INTERVAL_MS),
+    ...getBookQueryOptions(useApi(), BACKGROUND_POLL_INTERVAL_MS),
     enabled: access.hasBook,
     refetchOnMount: false,
   });

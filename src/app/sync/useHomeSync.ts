@@ -1,32 +1,33 @@
 import {useQuery, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
+import {hasDateEnded} from '../../entities/daily';
 import {getHomeQueryOptions, refreshHome} from '../../entities/home';
 import {useApi, type Home} from '../../shared/api';
+import {BACKGROUND_POLL_INTERVAL_MS} from '../../shared/config';
 import {useCurrentTime} from '../../shared/lib/useCurrentTime';
-
-const CARD_POLL_INTERVAL_MS = 3_000;
 
 function isCardBeingWritten(home: Home | undefined): boolean {
   const attempts = home?.pills.flatMap(pill => pill.unfinishedAttempts) ?? [];
   return attempts.some(({status}) => status === 'submitted');
 }
 
-/** Fetches Home at launch, on foreground, on reconnection, and each minute while its date is behind the device's. */
+/** Fetches Home at launch, on foreground, on reconnection, and each minute once its date has ended. */
 export function useHomeSync(): void {
   const queryClient = useQueryClient();
   const currentTime = useCurrentTime();
-  const homeDate = useQuery({
+  const home = useQuery({
     ...getHomeQueryOptions(useApi()),
     staleTime: 0,
     refetchOnMount: 'always',
     refetchInterval: ({state}) =>
-      isCardBeingWritten(state.data) && CARD_POLL_INTERVAL_MS,
-  }).data?.date;
+      isCardBeingWritten(state.data) && BACKGROUND_POLL_INTERVAL_MS,
+  }).data;
+  const isOutdated = home !== undefined && hasDateEnded(home, currentTime);
 
   useEffect(() => {
-    if (homeDate !== undefined && currentTime.isAfter(homeDate, 'day')) {
+    if (isOutdated) {
       void refreshHome(queryClient);
     }
-  }, [homeDate, currentTime, queryClient]);
+  }, [isOutdated, currentTime, queryClient]);
 }

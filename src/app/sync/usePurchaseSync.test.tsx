@@ -1,5 +1,6 @@
 import {act} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createErrorBody} from '../../../test/fixtures/errors';
 import {createPurchases} from '../../../test/fixtures/purchases';
@@ -9,10 +10,6 @@ import {
   VERIFY_PATH,
 } from '../../../test/purchaseActions';
 import {signOut} from '../../../test/userActions';
-
-function advanceTime(durationMs: number) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
-}
 
 function createStoreDevice() {
   const device = createTestDevice();

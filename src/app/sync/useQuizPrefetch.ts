@@ -1,4 +1,4 @@
-import {noop, useQueryClient} from '@tanstack/react-query';
+import {useQueries, useQueryClient} from '@tanstack/react-query';
 import {useEffect} from 'react';
 
 import {useAccess} from '../../entities/entitlement';
@@ -21,8 +21,8 @@ export function useQuizPrefetch(): void {
   const api = useApi();
   const queryClient = useQueryClient();
   const {unlockedPillIds} = useAccess();
-  const {data, dataUpdatedAt} = usePillsQuery();
-  const isUnlockedSetMissing = data?.pills.some(
+  const pills = usePillsQuery().data?.pills ?? [];
+  const isUnlockedSetMissing = pills.some(
     ({id, sets}) =>
       unlockedPillIds.includes(id) &&
       sets.some(set => set.questions.length === 0),
@@ -34,12 +34,9 @@ export function useQuizPrefetch(): void {
     }
   }, [isUnlockedSetMissing, unlockedPillIds, queryClient]);
 
-  // `dataUpdatedAt` repeats the prefetch after every fetch of the pills, which retries failed downloads.
-  useEffect(() => {
-    for (const pill of data?.pills ?? []) {
-      queryClient
-        .query(getIllustrationsQueryOptions(api, pill.id, listImageKeys(pill)))
-        .catch(noop);
-    }
-  }, [data, dataUpdatedAt, api, queryClient]);
+  useQueries({
+    queries: pills.map(pill =>
+      getIllustrationsQueryOptions(api, pill.id, listImageKeys(pill)),
+    ),
+  });
 }

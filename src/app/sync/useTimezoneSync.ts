@@ -15,8 +15,8 @@ export function useTimezoneSync(): void {
       updateUser({timezone});
     }
   };
-  const handleLaunch = useEffectEvent(reportTimezone);
+  const handleUserLoad = useEffectEvent(reportTimezone);
 
-  useEffect(() => handleLaunch(), []);
+  useEffect(() => handleUserLoad(), [user?.id]);
   useOnForeground(reportTimezone);
 }

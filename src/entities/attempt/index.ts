@@ -1,6 +1,8 @@
 export {formatTraits} from './lib/formatTraits';
 export {
   cacheAttempt,
+  getAttemptQueryOptions,
+  getExplanationQueryOptions,
   useAttemptHistoryQuery,
   useAttemptQuery,
   useExplanationQuery,

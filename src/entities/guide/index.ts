@@ -1,1 +1,5 @@
-export {cacheGuideResult, useGuideQuery} from './model/guideQuery';
+export {
+  cacheGuideResult,
+  getGuideQueryOptions,
+  useGuideQuery,
+} from './model/guideQuery';

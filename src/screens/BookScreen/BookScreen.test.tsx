@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {advanceTime, launchWithBook, openBook} from '../../../test/bookActions';
+import {advanceTime} from '../../../test/advanceTime';
+import {launchWithBook, openBook} from '../../../test/bookActions';
 import {
   createBook,
   createReadingState,

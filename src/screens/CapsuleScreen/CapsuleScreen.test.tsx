@@ -164,6 +164,18 @@ it('stays readable offline a month later', async () => {
   expect(await screen.findByText('Capsule insight.')).toBeVisible();
 });
 
+it('schedules a reminder without leaving the capsule', async () => {
+  const device = await openCapsule();
+
+  await pressButton('Set a daily reminder');
+  await pressButton(/^Pick 08:30$/i);
+
+  await screen.findByText('Every day at 08:30');
+  await waitFor(() =>
+    expect(device.services.reminders.scheduledTime).toBe('08:30'),
+  );
+});
+
 it('opens on Retry after a failure', async () => {
   const device = createDeviceAt('2027-01-04T09:00');
   await device.launchSignedIn();

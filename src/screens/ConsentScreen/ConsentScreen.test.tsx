@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createUser} from '../../../test/fixtures/home';
 import {pressButton, signIn} from '../../../test/userActions';
@@ -49,4 +50,18 @@ it('continues to Home while offline', async () => {
   await pressButton('Continue');
 
   expect(await screen.findByText('Your eight pills')).toBeVisible();
+});
+
+it('does not ask again when an earlier Home response arrives after the choice', async () => {
+  const user = createUser({isConsentRequired: true});
+  const device = createTestDevice({user});
+  const sendEarlierResponse = device.deferNextResponse('/home');
+  await device.launch();
+  await signIn(device);
+  await pressButton('Continue');
+  await advanceTime();
+
+  await sendEarlierResponse();
+
+  expect(screen.queryByText('Who writes your results?')).toBeNull();
 });

@@ -1,5 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createAttempt} from '../../../test/fixtures/quiz';
 import {
@@ -42,7 +43,7 @@ it('offers the quick result after waiting 30 seconds', async () => {
   await submitQuizWithoutCard('submitted');
   await screen.findByText('Reading your choices');
 
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceTime(30_000);
 
   expect(
     await screen.findByRole('button', {name: 'Use quick result'}),

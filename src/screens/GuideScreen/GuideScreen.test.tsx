@@ -1,12 +1,14 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createAccess, createPillProgress} from '../../../test/fixtures/home';
-import {createGuide} from '../../../test/fixtures/quiz';
+import {ATTEMPT_ID, createGuide} from '../../../test/fixtures/quiz';
 import {
   mockAttemptRoutes,
   openLoveCard,
   pressButton,
+  startListening,
 } from '../../../test/userActions';
 import type {GuideResult} from '../../shared/api';
 
@@ -23,11 +25,6 @@ async function openGuide(
   await openLoveCard();
   await pressButton('Open full guide');
   return device;
-}
-
-async function startListening() {
-  await pressButton('Listen');
-  await screen.findByText('Listening');
 }
 
 it.each([
@@ -58,6 +55,24 @@ it('uses the quick result after a failed generation', async () => {
   await pressButton('Use quick result');
 
   expect(await screen.findByText('Strength 1')).toBeVisible();
+});
+
+it('keeps the quick result when an earlier response arrives after it', async () => {
+  const device = await openGuide({status: 'failed', guide: null});
+  device.server
+    .onPost(/guide\/template-result$/)
+    .reply(200, {status: 'generated', guide: createGuide()});
+  await advanceTime();
+  const sendEarlierResponse = device.deferNextResponse(
+    `/attempts/${ATTEMPT_ID}/guide`,
+  );
+  await device.returnToForeground();
+  await pressButton('Use quick result');
+  await screen.findByText('Strength 1');
+
+  await sendEarlierResponse();
+
+  expect(screen.getByText('Strength 1')).toBeVisible();
 });
 
 it('closes when a sync reports that the pill is locked', async () => {
@@ -126,6 +141,19 @@ describe('audio', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText('Listening')).toBeVisible();
+  });
+
+  it('locks the guide when the server refuses its audio after a refund', async () => {
+    const device = await openGuide();
+    device.home.access = createAccess();
+    device.services.audioFiles.downloadFile.mockResolvedValue({
+      status: 'refused',
+      httpStatus: 403,
+    });
+
+    await pressButton('Listen');
+
+    await waitFor(() => expect(screen.queryByText('Strength 1')).toBeNull());
   });
 
   it('plays offline after a restart without a second download', async () => {

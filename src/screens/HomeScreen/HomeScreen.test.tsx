@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createErrorBody} from '../../../test/fixtures/errors';
 import {createPillProgress} from '../../../test/fixtures/home';
@@ -59,4 +60,16 @@ it('refreshes on foreground', async () => {
   await device.returnToForeground();
 
   expect(await screen.findByText('2 of 24 sets')).toBeVisible();
+});
+
+it('refreshes when the server’s date ends before the device’s, after travel west', async () => {
+  const device = createTestDevice({
+    dateEndsAt: new Date(Date.now() + 30_000).toISOString(),
+  });
+  await device.launchSignedIn();
+  device.server.resetHistory();
+
+  await advanceTime(61_000);
+
+  expect(device.getRequestBodies('GET', '/home')).toHaveLength(1);
 });

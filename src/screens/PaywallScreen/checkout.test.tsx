@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {createTestDevice} from '../../../test/createTestDevice';
 import {createPurchases} from '../../../test/fixtures/purchases';
 import {
@@ -111,7 +112,7 @@ it('unlocks after a server outage without further input', async () => {
   await screen.findByText('Your purchase is safe');
 
   mockVerification(device);
-  await act(() => jest.advanceTimersByTimeAsync(2_000));
+  await advanceTime(2_000);
 
   expect(await screen.findByText('Love is open')).toBeOnTheScreen();
 });
@@ -176,7 +177,7 @@ describe('a pending purchase', () => {
     const {billing} = await startPendingPurchase();
 
     await billing.declinePendingPurchases();
-    await act(() => jest.advanceTimersByTimeAsync(6_000));
+    await advanceTime(6_000);
 
     expect(screen.queryByText('Pending')).toBeNull();
   });

@@ -1,2 +1,5 @@
 export {i18n} from './i18n/i18n';
-export {GENERATION_POLL_INTERVAL_MS} from './polling';
+export {
+  BACKGROUND_POLL_INTERVAL_MS,
+  GENERATION_POLL_INTERVAL_MS,
+} from './polling';

@@ -3,6 +3,7 @@ import {
   useQuery,
   type QueryClient,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
@@ -11,21 +12,24 @@ import {
   zAttempt,
   zAttemptPage,
   zExplanation,
+  type ApiClient,
   type Attempt,
   type Explanation,
   type PillId,
 } from '../../../shared/api';
 import {GENERATION_POLL_INTERVAL_MS} from '../../../shared/config';
+import {replaceQueryData} from '../../../shared/lib/replaceQueryData';
 
 export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
-  queryClient.setQueryData(['attempt', attempt.id], attempt);
+  replaceQueryData(queryClient, ['attempt', attempt.id], attempt);
 }
 
 /** Polls while the card is being written. A stored card never changes, so it is never refetched. */
-export function useAttemptQuery(attemptId: string): UseQueryResult<Attempt> {
-  const api = useApi();
-
-  return useQuery({
+export function getAttemptQueryOptions(
+  api: ApiClient,
+  attemptId: string,
+): UseQueryOptions<Attempt> {
+  return {
     queryKey: ['attempt', attemptId],
     queryFn: ({signal}) =>
       api.sendRequest({
@@ -36,22 +40,31 @@ export function useAttemptQuery(attemptId: string): UseQueryResult<Attempt> {
     staleTime: ({state}) => (state.data?.card ? Infinity : 0),
     refetchInterval: ({state}) =>
       state.data?.status === 'submitted' && GENERATION_POLL_INTERVAL_MS,
-  });
+  };
 }
 
-export function useExplanationQuery(
-  attemptId: string,
-): UseQueryResult<Explanation> {
-  const api = useApi();
+export function useAttemptQuery(attemptId: string): UseQueryResult<Attempt> {
+  return useQuery(getAttemptQueryOptions(useApi(), attemptId));
+}
 
-  return useQuery({
+export function getExplanationQueryOptions(
+  api: ApiClient,
+  attemptId: string,
+): UseQueryOptions<Explanation> {
+  return {
     queryKey: ['explanation', attemptId],
     queryFn: () =>
       api.sendRequest({
         path: `/attempts/${attemptId}/explanation`,
         schema: zExplanation,
       }),
-  });
+  };
+}
+
+export function useExplanationQuery(
+  attemptId: string,
+): UseQueryResult<Explanation> {
+  return useQuery(getExplanationQueryOptions(useApi(), attemptId));
 }
 
 export function useAttemptHistoryQuery(

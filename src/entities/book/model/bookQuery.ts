@@ -7,6 +7,7 @@ import {
 
 import {useApi, zBook, type ApiClient, type Book} from '../../../shared/api';
 import {GENERATION_POLL_INTERVAL_MS} from '../../../shared/config';
+import {replaceQueryData} from '../../../shared/lib/replaceQueryData';
 import {loadChapterBodies, type LoadedBook} from './loadedBook';
 
 const BOOK_QUERY_KEY = ['book'];
@@ -37,7 +38,6 @@ export function useBookQuery(): UseQueryResult<LoadedBook> {
   return useQuery(getBookQueryOptions(useApi(), GENERATION_POLL_INTERVAL_MS));
 }
 
-/** Also cancels a request that may still return the previous book. */
 export async function cacheBook(
   api: ApiClient,
   queryClient: QueryClient,
@@ -48,8 +48,7 @@ export async function cacheBook(
     book,
     queryClient.getQueryData(BOOK_QUERY_KEY),
   );
-  await queryClient.cancelQueries({queryKey: BOOK_QUERY_KEY});
-  queryClient.setQueryData(BOOK_QUERY_KEY, loadedBook);
+  replaceQueryData(queryClient, BOOK_QUERY_KEY, loadedBook);
 }
 
 export function refreshBook(queryClient: QueryClient): Promise<void> {

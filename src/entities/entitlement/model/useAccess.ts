@@ -1,5 +1,7 @@
+import {useSyncExternalStore} from 'react';
+
 import type {AccessGrant, PillId} from '../../../shared/api';
-import {useCurrentTime} from '../../../shared/lib/useCurrentTime';
+import {subscribeToClock} from '../../../shared/lib/subscribeToClock';
 import {useHomeQuery} from '../../home';
 import {selectAccessGrant} from '../lib/selectAccessGrant';
 
@@ -12,11 +14,10 @@ const FREE_ACCESS: AccessGrant = {
 
 export function useAccess(): AccessGrant {
   const access = useHomeQuery().data?.access;
-  const currentTime = useCurrentTime();
 
-  return access
-    ? selectAccessGrant(access, currentTime.valueOf())
-    : FREE_ACCESS;
+  return useSyncExternalStore(subscribeToClock, () =>
+    access ? selectAccessGrant(access, Date.now()) : FREE_ACCESS,
+  );
 }
 
 export function useIsPillUnlocked(pillId: PillId): boolean {

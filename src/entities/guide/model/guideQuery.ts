@@ -1,25 +1,34 @@
 import {
   useQuery,
   type QueryClient,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import {useApi, zGuideResult, type GuideResult} from '../../../shared/api';
+import {
+  useApi,
+  zGuideResult,
+  type ApiClient,
+  type GuideResult,
+} from '../../../shared/api';
 import {GENERATION_POLL_INTERVAL_MS} from '../../../shared/config';
+import {replaceQueryData} from '../../../shared/lib/replaceQueryData';
 
 export function cacheGuideResult(
   queryClient: QueryClient,
   attemptId: string,
   guideResult: GuideResult,
 ): void {
-  queryClient.setQueryData(['guide', attemptId], guideResult);
+  replaceQueryData(queryClient, ['guide', attemptId], guideResult);
 }
 
 /** Polls while the guide is being written. A stored guide never changes, so it is never refetched. */
-export function useGuideQuery(attemptId: string): UseQueryResult<GuideResult> {
-  const api = useApi();
-
-  return useQuery({
+export function getGuideQueryOptions(
+  api: ApiClient,
+  attemptId: string,
+  pollIntervalMs: number,
+): UseQueryOptions<GuideResult> {
+  return {
     queryKey: ['guide', attemptId],
     queryFn: ({signal}) =>
       api.sendRequest({
@@ -29,6 +38,12 @@ export function useGuideQuery(attemptId: string): UseQueryResult<GuideResult> {
       }),
     staleTime: ({state}) => (state.data?.guide ? Infinity : 0),
     refetchInterval: ({state}) =>
-      state.data?.status === 'pending' && GENERATION_POLL_INTERVAL_MS,
-  });
+      state.data?.status === 'pending' && pollIntervalMs,
+  };
+}
+
+export function useGuideQuery(attemptId: string): UseQueryResult<GuideResult> {
+  return useQuery(
+    getGuideQueryOptions(useApi(), attemptId, GENERATION_POLL_INTERVAL_MS),
+  );
 }

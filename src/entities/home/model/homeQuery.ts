@@ -32,5 +32,7 @@ export function useHomeQuery(): UseQueryResult<Home> {
 
 /** Fetches Home again, and with it the user, progress, quotas and access. */
 export function refreshHome(queryClient: QueryClient): Promise<void> {
+  // An invalidation alone would join the first request, whose response predates the caller's write.
+  void queryClient.cancelQueries({queryKey: HOME_QUERY_KEY});
   return queryClient.invalidateQueries({queryKey: HOME_QUERY_KEY});
 }

@@ -13,6 +13,7 @@ import {
   type RainbowDay,
   type RainbowSlot,
 } from '../../../shared/api';
+import {replaceQueryData} from '../../../shared/lib/replaceQueryData';
 import {refreshHome} from '../../home';
 
 const RAINBOW_QUERY_KEY = ['rainbow'];
@@ -46,10 +47,7 @@ export function useOpenSlotMutation(
         query: {useFreeSlot: String(useFreeSlot)},
         schema: zRainbowDay,
       }),
-    async onSuccess(day) {
-      await queryClient.cancelQueries({queryKey: RAINBOW_QUERY_KEY});
-      queryClient.setQueryData(RAINBOW_QUERY_KEY, day);
-    },
+    onSuccess: day => replaceQueryData(queryClient, RAINBOW_QUERY_KEY, day),
     // Another phone may have used the free slot.
     onError: () => void refreshRainbow(queryClient),
     onSettled: () => void refreshHome(queryClient),

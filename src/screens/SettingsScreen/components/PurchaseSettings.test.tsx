@@ -1,6 +1,7 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 
+import {advanceTime} from '../../../../test/advanceTime';
 import {
   createTestDevice,
   type TestDevice,
@@ -22,7 +23,7 @@ async function launchAtSettings(device: TestDevice = createTestDevice()) {
   mockVerification(device);
   await device.launchSignedIn();
   await pressButton('Settings');
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceTime(100);
   return {device, billing: device.services.billing};
 }
 
