@@ -16,4 +16,4 @@ export {
   refreshPurchases,
 } from './model/purchaseQueries';
 export type {ProductStatus} from './model/types';
-export {TransferSheet} from './ui/TransferSheet';
+export {RestorationSheets} from './ui/RestorationSheets';

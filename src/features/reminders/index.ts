@@ -3,3 +3,4 @@ export {
   useRequestReminderPermission,
 } from './hooks/useReminderPermission';
 export {useReminderSchedule} from './hooks/useReminderSchedule';
+export {ReminderPicker} from './ui/ReminderPicker';

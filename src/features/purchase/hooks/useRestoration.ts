@@ -14,7 +14,10 @@ export interface Restoration {
   isRestoring: boolean;
   /** While true, `TransferSheet` asks for confirmation. */
   isTransferRequested: boolean;
+  /** True after a restore that found no purchase, until `dismissResult`. */
+  hasEmptyResult: boolean;
   startRestore: () => void;
+  dismissResult: () => void;
   requestTransfer: (transactions: StoreTransaction[]) => void;
   confirmTransfer: () => void;
   dismissTransfer: () => void;
@@ -32,7 +35,7 @@ export function useRestoration(): Restoration {
     refreshPurchases(dependencies.queryClient);
     if (result.status === 'transferRequired') {
       setUnlinkedTransactions(result.transactions);
-    } else {
+    } else if (result.status !== 'empty') {
       showSnackbar(t(`paywall.restore.${result.status}`));
     }
   };
@@ -54,7 +57,14 @@ export function useRestoration(): Restoration {
   return {
     isRestoring: restore.isPending || transfer.isPending,
     isTransferRequested: unlinkedTransactions.length > 0,
+    hasEmptyResult: [restore, transfer].some(
+      ({data}) => data?.status === 'empty',
+    ),
     startRestore: restore.mutate,
+    dismissResult: () => {
+      restore.reset();
+      transfer.reset();
+    },
     requestTransfer: setUnlinkedTransactions,
     confirmTransfer: () => {
       transfer.mutate(unlinkedTransactions);
