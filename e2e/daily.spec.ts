@@ -51,7 +51,9 @@ test('Done ticked offline reaches the server on reconnection', async ({
   account,
   signIn,
   setOffline,
+  setTime,
 }) => {
+  await setTime('2027-01-04T09:00:00Z');
   await signIn();
   await pressButton(page, CAPSULE_TILE);
   await page.getByRole('checkbox', {name: 'Done'}).waitFor();
