@@ -142,3 +142,14 @@ dialog {
     font: inherit;
   }
 }
+
+/* SVG ids are global in a document, and a gradient or clip path under `display: none` does not
+   render. An inactive screen would therefore break the same picture on the active screen. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+
+  clipPath {
+    visibility: visible;
+  }
+}

@@ -59,3 +59,13 @@ test('settings', async ({page, account, signIn, setOffline, captureScreen}) => {
   await page.getByText(/waiting for a connection/).waitFor();
   await captureScreen('welcome-deletion-pending');
 });
+
+test.describe('without a language service', () => {
+  test.use({hasLanguageService: false});
+
+  test('consent', async ({page, signInThroughUi, captureScreen}) => {
+    await signInThroughUi();
+    await page.getByText('Who writes your results?').waitFor();
+    await captureScreen('consent-no-provider');
+  });
+});

@@ -19,6 +19,10 @@ test('Capsule', async ({page, account, signIn, setTime, captureScreen}) => {
   await pressButton(page, CAPSULE_TILE);
   await doneCheckbox.click();
   await captureScreen('capsule');
+  await pressButton(page, 'Set a daily reminder');
+  await pressButton(page, 'OK');
+  await page.getByText('Every day at 09:00').waitFor();
+  await captureScreen('capsule-reminder-set');
   await pressButton(page, 'Back');
   await captureScreen('daily-home-done');
 
@@ -96,6 +100,7 @@ test('Reminders', async ({page, signIn, captureScreen}) => {
     window.fakeReminders.permission = 'denied';
   });
   await page.getByRole('switch', {name: 'Daily reminder'}).click();
+  await captureScreen('reminder-picker');
   await pressButton(page, 'OK');
   await page.getByText('Notifications are off').waitFor();
   await captureScreen('reminder-denied');

@@ -1,3 +1,4 @@
+import {pressButton} from '../flows/quiz';
 import {test} from '../support';
 
 test('Home', async ({page, account, signIn, setOffline, captureScreen}) => {
@@ -25,4 +26,21 @@ test('Home without a cache', async ({page, signIn, captureScreen}) => {
   await page.reload();
   await page.getByRole('button', {name: 'Retry'}).waitFor();
   await captureScreen('home-error');
+});
+
+test('render error', async ({page, signIn, captureScreen}) => {
+  await signIn();
+  await page.getByText('0 of 24 sets').waitFor();
+  await page.evaluate(() => {
+    // Settings reads `store` while it renders, and React logs the error.
+    console.error = () => {};
+    Object.defineProperty(window.fakeBilling, 'store', {
+      get() {
+        throw new Error('Injected render error.');
+      },
+    });
+  });
+  await pressButton(page, 'Settings');
+  await page.getByText('We lost our page').waitFor();
+  await captureScreen('crash');
 });

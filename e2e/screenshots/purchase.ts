@@ -157,6 +157,7 @@ test('Restore', async ({page, signIn, captureScreen}) => {
   await pressButton(page, 'Restore purchases');
   await page.getByText('Nothing to restore').waitFor();
   await captureScreen('paywall-nothing-to-restore');
+  await pressButton(page, 'Got it');
 
   await page.evaluate(() =>
     window.fakeBilling.buy('book', crypto.randomUUID()),

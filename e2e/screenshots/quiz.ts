@@ -18,6 +18,11 @@ test('quiz and result', async ({page, signIn, setOffline, captureScreen}) => {
   await page.getByRole('radio').nth(1).click();
   await captureScreen('quiz-selected');
 
+  await pressButton(page, 'Close');
+  await page.getByText('Paused at scene 3 of 6').waitFor();
+  await captureScreen('pill-draft');
+  await pressButton(page, 'Continue set 1');
+
   await setOffline(true);
   await answerQuestions(page, {questionCount: 4});
   await captureScreen('generating-offline');
@@ -34,6 +39,26 @@ test('quiz and result', async ({page, signIn, setOffline, captureScreen}) => {
     .first()
     .scrollIntoViewIfNeeded();
   await captureScreen('explanation-scene');
+});
+
+test('rejected submission', async ({page, signIn, captureScreen}) => {
+  await page.route('**/attempts/*', route => route.continue({postData: {}}));
+  await signIn();
+  await completeFirstSet(page, 'Mind');
+  await page.getByRole('heading', {name: 'That got tangled'}).waitFor();
+  await captureScreen('generating-rejected');
+
+  await pressButton(page, 'Back to Home');
+  await page.getByRole('button', {name: 'Dismiss'}).waitFor();
+  await captureScreen('home-rejected-write');
+});
+
+test('Pill Detail without a cache', async ({page, signIn, captureScreen}) => {
+  await page.route('**/pills', () => {});
+  await signIn();
+  await openPill(page, 'Family');
+  await page.getByRole('progressbar', {name: 'Loading'}).waitFor();
+  await captureScreen('pill-loading');
 });
 
 test('earlier results and guide', async ({
@@ -84,6 +109,39 @@ test.describe('with a language service', () => {
     languageService.responder = responders.hang;
     await pressButton(page, 'Retry');
     await captureScreen('generating');
+  });
+
+  test('guide generation', async ({
+    page,
+    account,
+    signIn,
+    setOffline,
+    languageService,
+    captureScreen,
+  }) => {
+    await account.submitAttempt({pillId: 'purpose'});
+    await signIn();
+    await openCard(page, 'Purpose');
+    await pressButton(page, 'Written by AI, Report');
+    await page.getByText('Report this text').waitFor();
+    await captureScreen('report');
+    await pressButton(page, 'Cancel');
+
+    languageService.responder = responders.status500;
+    await pressButton(page, 'Open full guide');
+    await pressButton(page, /^Unlock Purpose/);
+    await pressButton(page, 'Read your guide');
+    await page.getByRole('button', {name: 'Use quick result'}).waitFor();
+    await captureScreen('guide-failed');
+
+    languageService.responder = responders.hang;
+    await pressButton(page, 'Retry');
+    await page.getByText('Writing your guide').waitFor();
+    await captureScreen('guide-generating');
+
+    await setOffline(true);
+    await page.getByText('Your answers are saved').waitFor();
+    await captureScreen('guide-offline');
   });
 
   test('the longest card', async ({page, account, signIn, captureScreen}) => {

@@ -52,7 +52,7 @@ export const ResultHistoryScreen: FC<RouteProps<'ResultHistory'>> = ({
             attempt.card && (
               <NavigationRow
                 leading={
-                  <ArchFrame width={64} height={64}>
+                  <ArchFrame width={52} height={60}>
                     <SceneImage
                       pillId={pillId}
                       imageKey={attempt.card.imageKey}

@@ -7,6 +7,7 @@ import {
 } from './art/SpotIllustration';
 import {Text} from './Text';
 import {spacing} from './theme';
+import {useIsCompactWindow} from './useIsCompactWindow';
 import {useIsTextLarge} from './useIsTextLarge';
 
 interface IllustratedHeadingProps {
@@ -21,16 +22,23 @@ export const IllustratedHeading: FC<IllustratedHeadingProps> = ({
   title,
   message,
 }) => {
+  const isCompact = useIsCompactWindow();
   const isTextLarge = useIsTextLarge();
 
   return (
     <View style={styles.container}>
       <View style={styles.row}>
-        <Text role="heading" variant="display" style={styles.title}>
+        <Text
+          role="heading"
+          variant={isCompact ? 'title' : 'display'}
+          style={styles.title}>
           {title}
         </Text>
         {!isTextLarge && (
-          <SpotIllustration name={illustration} heightRatio={0.14} />
+          <SpotIllustration
+            name={illustration}
+            heightRatio={isCompact ? 0.11 : 0.14}
+          />
         )}
       </View>
       <Text color="secondaryText">{message}</Text>
@@ -39,7 +47,7 @@ export const IllustratedHeading: FC<IllustratedHeadingProps> = ({
 };
 
 const styles = StyleSheet.create({
-  container: {gap: spacing.sm, paddingVertical: spacing.xs},
+  container: {gap: spacing.sm, paddingVertical: spacing.xxs},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md},
   title: {flex: 1},
 });

@@ -20,7 +20,8 @@ interface TextProps extends NativeTextProps {
 /** Headings scale less than body text, so that a long word still fits 320 points. */
 const MAX_HEADING_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.4,
-  title: 1.7,
+  title: 1.55,
+  subtitle: 1.7,
 };
 
 export const Text: FC<TextProps> = ({
