@@ -37,4 +37,5 @@ export const shareSheet: ShareSheet = {
       `data:application/json,${encodeURIComponent(json)}`,
       <pre>{json}</pre>,
     ),
+  removeFiles: () => Promise.resolve(),
 };

@@ -7,6 +7,7 @@ import {
 } from './art/SpotIllustration';
 import {Text} from './Text';
 import {spacing} from './theme';
+import {useIsCompactWindow} from './useIsCompactWindow';
 
 interface StateMessageProps extends PropsWithChildren {
   illustration: SpotIllustrationName;
@@ -20,20 +21,27 @@ export const StateMessage: FC<StateMessageProps> = ({
   title,
   message,
   children,
-}) => (
-  <View style={styles.container}>
-    <View aria-live="polite" style={styles.body}>
-      <SpotIllustration name={illustration} heightRatio={0.25} />
-      <Text role="heading" variant="title" isCentered style={styles.title}>
-        {title}
-      </Text>
-      <Text color="secondaryText" isCentered style={styles.message}>
-        {message}
-      </Text>
+}) => {
+  const isCompact = useIsCompactWindow();
+
+  return (
+    <View style={styles.container}>
+      <View aria-live="polite" style={styles.body}>
+        <SpotIllustration
+          name={illustration}
+          heightRatio={isCompact ? 0.2 : 0.25}
+        />
+        <Text role="heading" variant="title" isCentered style={styles.title}>
+          {title}
+        </Text>
+        <Text color="secondaryText" isCentered style={styles.message}>
+          {message}
+        </Text>
+      </View>
+      {children}
     </View>
-    {children}
-  </View>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   container: {flexGrow: 1, gap: spacing.sm},

@@ -34,19 +34,19 @@ export const ToyCapsule: FC<ToyCapsuleProps> = ({size, state = 'closed'}) => {
   const tiltDegrees = useSharedValue(TILT_DEGREES);
 
   useEffect(() => {
-    const tiltBy = (degrees: number): number =>
+    const animateTilt = (degrees: number): number =>
       withTiming(TILT_DEGREES + degrees, {duration: durationsMs.short});
     tiltDegrees.set(
       state === 'shaking'
         ? withRepeat(
             withSequence(
-              tiltBy(SHAKE_DEGREES),
-              tiltBy(-SHAKE_DEGREES),
-              tiltBy(0),
+              animateTilt(SHAKE_DEGREES),
+              animateTilt(-SHAKE_DEGREES),
+              animateTilt(0),
             ),
             -1,
           )
-        : tiltBy(0),
+        : animateTilt(0),
     );
     openProgress.set(
       withTiming(state === 'open' ? 1 : 0, {

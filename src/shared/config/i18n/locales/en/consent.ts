@@ -3,7 +3,7 @@ export const consent = {
   messageWithProvider:
     'With AI writing on, the language service {{provider}} turns your choices into words. With it off, Octavo composes them from its own library. You get every feature either way.',
   messageWithoutProvider:
-    'Octavo composes them from its own library. No language service is connected, so nothing is sent to one. If that changes, we’ll name it and ask you first.',
+    'Octavo composes them from its own library. No language service is connected, and we’ll ask you before we ever use one.',
   toggleLabel: 'AI writing',
   toggleOnWithProvider: 'Written by {{provider}}',
   toggleOnWithoutProvider: 'Allowed, but no service is connected',
