@@ -65,7 +65,11 @@ export function createFakeServices(network: NetworkMonitor) {
     viewCapture: {
       capturePng: jest.fn(async () => 'data:image/png;base64,AAAA'),
     },
-    shareSheet: {sharePng: jest.fn(), shareJson: jest.fn()},
+    shareSheet: {
+      sharePng: jest.fn(),
+      shareJson: jest.fn(),
+      removeFiles: jest.fn(),
+    },
     audioFiles: createFakeAudioFiles(),
     audioPlayer: createFakeAudioPlayer(),
     billing: createFakeBilling({

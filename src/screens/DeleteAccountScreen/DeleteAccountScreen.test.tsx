@@ -45,6 +45,14 @@ it('clears the phone while offline', async () => {
   expect(await device.services.storage.getAllKeys()).toEqual([]);
 });
 
+it('removes an exported file', async () => {
+  const device = await openDeletionScreen();
+
+  await confirmDeletion();
+
+  expect(device.services.shareSheet.removeFiles).toHaveBeenCalledTimes(1);
+});
+
 it('sends an offline deletion after a restart and reconnection', async () => {
   const device = await openDeletionScreen();
   await device.setOnline(false);

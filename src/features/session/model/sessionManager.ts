@@ -24,8 +24,15 @@ export function createSessionManager(
   services: AppServices,
   onStorageError: () => void,
 ): SessionManager {
-  const {audioFiles, config, httpClient, reminders, storage, tokenStorage} =
-    services;
+  const {
+    audioFiles,
+    config,
+    httpClient,
+    reminders,
+    shareSheet,
+    storage,
+    tokenStorage,
+  } = services;
   const listeners = new Set<() => void>();
   let status: SessionStatus = {phase: 'restoring'};
   let cleanup: Promise<unknown> = Promise.resolve();
@@ -81,6 +88,7 @@ export function createSessionManager(
       tokenStorage.removeCredentials('session').catch(onStorageError),
       records.closeAndClear(clearedCollection).catch(onStorageError),
       audioFiles.removeFiles(credentials.userId),
+      shareSheet.removeFiles(),
       reminders.cancel(),
     ]);
     setStatus({phase: 'signedOut', notice});
