@@ -38,6 +38,7 @@ test('other answers give another card', async ({page, account, signIn}) => {
 
 test('every free set can be played', async ({page, signIn}) => {
   test.slow();
+  await page.emulateMedia({reducedMotion: 'reduce'});
   await signIn();
 
   for (const pillTitle of [

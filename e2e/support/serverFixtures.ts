@@ -55,20 +55,24 @@ export const serverTest = test.extend<TestFixtures, WorkerFixtures>({
     {scope: 'worker'},
   ],
 
-  async apiUrl(
-    {getServer, hasLanguageService, languageService},
-    provide,
-    testInfo,
-  ) {
-    const server = await getServer(hasLanguageService);
-    await createApiClient(server.url).put('/dev/clock', {time: null});
-    languageService.responder = responders.valid;
-    languageService.requests = [];
+  apiUrl: [
+    async (
+      {getServer, hasLanguageService, languageService},
+      provide,
+      testInfo,
+    ) => {
+      const server = await getServer(hasLanguageService);
+      await createApiClient(server.url).put('/dev/clock', {time: null});
+      languageService.responder = responders.valid;
+      languageService.requests = [];
 
-    await provide(server.url);
+      await provide(server.url);
 
-    await testInfo.attach('server output', {body: server.flushOutput()});
-  },
+      await testInfo.attach('server output', {body: server.flushOutput()});
+    },
+    // The start of a server does not count towards the test's timeout.
+    {timeout: 120_000},
+  ],
 
   api: ({apiUrl}, provide) => provide(createApiClient(apiUrl)),
 });
