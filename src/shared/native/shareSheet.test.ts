@@ -6,7 +6,12 @@ import {shareSheet} from './shareSheet';
 
 jest.mock('react-native-share', () => ({open: jest.fn()}));
 jest.mock('react-native-blob-util', () => ({
-  fs: {dirs: {CacheDir: '/cache'}, writeFile: jest.fn()},
+  fs: {
+    dirs: {CacheDir: '/cache'},
+    writeFile: jest.fn(),
+    exists: async () => true,
+    unlink: jest.fn(),
+  },
 }));
 
 it('shares a PNG from internal storage with one file extension', async () => {
@@ -28,7 +33,7 @@ it('writes JSON to the cache as UTF-8', async () => {
   await shareSheet.shareJson({baseName: 'export', json: '{"title":"Café"}'});
 
   expect(BlobUtil.fs.writeFile).toHaveBeenLastCalledWith(
-    '/cache/export.json',
+    '/cache/exports/export.json',
     '{"title":"Café"}',
     'utf8',
   );
@@ -38,8 +43,14 @@ it('shares JSON as a file URL', async () => {
   await shareSheet.shareJson({baseName: 'export', json: '{}'});
 
   expect(Share.open).toHaveBeenLastCalledWith({
-    url: 'file:///cache/export.json',
+    url: 'file:///cache/exports/export.json',
     type: 'application/json',
     failOnCancel: false,
   });
+});
+
+it('removes the directory of exported files', async () => {
+  await shareSheet.removeFiles();
+
+  expect(BlobUtil.fs.unlink).toHaveBeenLastCalledWith('/cache/exports');
 });

@@ -3,6 +3,9 @@ import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 
 import type {ShareSheet} from '../services';
+import {removePathIfExists} from './removePathIfExists';
+
+const EXPORT_DIRECTORY = `${BlobUtil.fs.dirs.CacheDir}/exports`;
 
 export const shareSheet: ShareSheet = {
   async sharePng({baseName, dataUri}) {
@@ -18,7 +21,7 @@ export const shareSheet: ShareSheet = {
   },
 
   async shareJson({baseName, json}) {
-    const filePath = `${BlobUtil.fs.dirs.CacheDir}/${baseName}.json`;
+    const filePath = `${EXPORT_DIRECTORY}/${baseName}.json`;
     await BlobUtil.fs.writeFile(filePath, json, 'utf8');
     await Share.open({
       url: `file://${filePath}`,
@@ -26,4 +29,6 @@ export const shareSheet: ShareSheet = {
       failOnCancel: false,
     });
   },
+
+  removeFiles: () => removePathIfExists(EXPORT_DIRECTORY),
 };

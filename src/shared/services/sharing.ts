@@ -11,8 +11,10 @@ export interface ViewCapture {
   capturePng(view: ComponentRef<typeof View>, size: PixelSize): Promise<string>;
 }
 
-/** Each method resolves when the sheet closes, also on cancellation. `baseName` has no extension. */
+/** Sharing resolves when the sheet closes, also on cancellation. `baseName` has no extension. */
 export interface ShareSheet {
   sharePng(file: {baseName: string; dataUri: string}): Promise<void>;
   shareJson(file: {baseName: string; json: string}): Promise<void>;
+  /** Removes the files of `shareJson`, which the receiving app may read after the sheet closes. */
+  removeFiles(): Promise<void>;
 }

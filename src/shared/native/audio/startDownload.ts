@@ -2,6 +2,7 @@ import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 import type {AudioDownload, AudioDownloadResult} from '../../services';
+import {removePathIfExists} from '../removePathIfExists';
 import {AUDIO_DIRECTORY, getAudioPath} from './audioDirectory';
 
 const IDLE_TIMEOUT_MS = 45_000;
@@ -9,13 +10,6 @@ const IDLE_TIMEOUT_MS = 45_000;
 export interface ActiveDownload {
   result: Promise<AudioDownloadResult>;
   cancel(): void;
-}
-
-/** On Android `unlink` rejects for a missing file. */
-async function removeFileIfExists(filePath: string): Promise<void> {
-  if (await BlobUtil.fs.exists(filePath)) {
-    await BlobUtil.fs.unlink(filePath);
-  }
 }
 
 /** On iOS the library ignores write errors, so a full disk leaves a short file without an error. */
@@ -76,12 +70,12 @@ export function startDownload({
         await BlobUtil.ios.excludeFromBackupKey(AUDIO_DIRECTORY);
       }
       // On iOS `mv` fails when the destination exists.
-      await removeFileIfExists(filePath);
+      await removePathIfExists(filePath);
       await BlobUtil.fs.mv(temporaryPath, filePath);
       return {status: 'stored'};
     } finally {
       clearTimeout(idleTimer);
-      await removeFileIfExists(temporaryPath);
+      await removePathIfExists(temporaryPath);
     }
   }
 
