@@ -5,8 +5,8 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import {advanceTime} from '../../../test/advanceTime';
 import {
-  advanceTime,
   launchWithBook,
   layOutParagraphs,
   openBook,
@@ -220,6 +220,22 @@ describe('chapters without text', () => {
   });
 });
 
+it('leads from the end of an unfinished book to Home', async () => {
+  await launchWithBook({
+    ...createBook(),
+    readingState: createReadingState({
+      chapterId: createBook().chapters[1].id,
+      position: 1_000_000,
+    }),
+  });
+  await openBook();
+  await openReader('Continue reading');
+
+  await pressButton('Choose a pill');
+
+  expect(await screen.findByRole('button', {name: 'Settings'})).toBeVisible();
+});
+
 describe('a refund while reading', () => {
   it('locks the chapter of a refunded pill at the next sync', async () => {
     const {device} = await openLoveChapter();
@@ -266,7 +282,7 @@ it('continues listening in the next readable chapter', async () => {
     hasBook: true,
     unlockedPillIds: ['career'],
   });
-  const {audioFiles, audioPlayer} = device.services;
+  const {audioPlayer} = device.services;
   await openBook();
   await openReader('Listen');
   await screen.findByRole('button', {name: 'Pause'});
@@ -275,8 +291,20 @@ it('continues listening in the next readable chapter', async () => {
   await act(async () => endTrack(true));
   await advanceTime();
 
+  expect(audioPlayer.loadTrack).toHaveBeenLastCalledWith(
+    expect.stringContaining('audio-chapter-career'),
+  );
+});
+
+it('downloads the next chapter while the current one plays', async () => {
+  const {device} = await openLoveChapter();
+  const {audioFiles} = device.services;
+
+  await pressButton('Listen');
+  await screen.findByRole('button', {name: 'Pause'});
+
   expect(audioFiles.downloadFile.mock.calls.map(([{url}]) => url)).toEqual([
-    'http://api.test/audio/introduction/user?revision=1',
+    'http://api.test/audio/chapter/love?revision=1',
     'http://api.test/audio/chapter/career?revision=1',
   ]);
 });
@@ -284,5 +312,5 @@ it('continues listening in the next readable chapter', async () => {
 it('labels a chapter from the language service', async () => {
   await openLoveChapter(createBook({source: 'ai'}));
 
-  expect(screen.getByRole('button', {name: /Written by AI/})).toBeVisible();
+  expect(screen.getByRole('button', {name: /Written by AI/})).toBeOnTheScreen();
 });

@@ -9,11 +9,11 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 
-import {getDragGrip, getDragProgress} from '../lib/dragGeometry';
+import {getDragAnchor, getDragProgress} from '../lib/dragGeometry';
 import {
   getFold,
   type Fold,
-  type Grip,
+  type FoldAnchor,
   type PageSize,
 } from '../lib/foldGeometry';
 import type {TurnState} from './usePageTurns';
@@ -34,7 +34,7 @@ interface PageMotion {
 const MIN_DURATION_MS = 220;
 const FULL_TURN_DURATION_MS = 560;
 
-/** Each page animates itself, so several can be in the air and none is reset when a turn ends. */
+/** Each page animates itself, so several can turn concurrently and none is reset when a turn ends. */
 export function usePageMotion({
   pageId,
   size,
@@ -43,18 +43,18 @@ export function usePageMotion({
 }: PageMotionOptions): PageMotion {
   const progress = useSharedValue(isInitiallyTurned ? 1 : 0);
   // A tap turns the page by its bottom corner.
-  const grip = useSharedValue<Grip>({y: size.height * 0.8, tilt: 0.35});
+  const anchor = useSharedValue<FoldAnchor>({y: size.height * 0.8, tilt: 0.35});
 
   useAnimatedReaction(
     () => {
       const {currentPageId, drag} = turnState.get();
-      const restingProgress = pageId < currentPageId ? 1 : 0;
-      return drag?.heldPageId === pageId ? drag : restingProgress;
+      const idleProgress = pageId < currentPageId ? 1 : 0;
+      return drag?.draggedPageId === pageId ? drag : idleProgress;
     },
     (target, previousTarget) => {
       if (typeof target !== 'number') {
         progress.set(getDragProgress(size, target));
-        grip.set(getDragGrip(size, target));
+        anchor.set(getDragAnchor(size, target));
       } else if (target !== previousTarget) {
         const distance = Math.abs(target - progress.get());
         progress.set(
@@ -71,7 +71,9 @@ export function usePageMotion({
     },
   );
 
-  const fold = useDerivedValue(() => getFold(size, grip.get(), progress.get()));
+  const fold = useDerivedValue(() =>
+    getFold(size, anchor.get(), progress.get()),
+  );
 
   return {progress, fold};
 }

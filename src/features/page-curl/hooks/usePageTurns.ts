@@ -13,7 +13,7 @@ import type {PageSize} from '../lib/foldGeometry';
 
 export interface TurnState {
   currentPageId: number;
-  drag: (Drag & {heldPageId: number}) | null;
+  drag: (Drag & {draggedPageId: number}) | null;
 }
 
 export interface PageTurnOptions {
@@ -86,10 +86,10 @@ export function usePageTurns({
       const direction = x < start.x ? 1 : -1;
       const targetPageId = findAdjacentPageId(direction);
       if (targetPageId !== undefined) {
-        const heldPageId = Math.min(state.currentPageId, targetPageId);
+        const draggedPageId = Math.min(state.currentPageId, targetPageId);
         turnState.set({
           ...state,
-          drag: {heldPageId, direction, start, pointer: {x, y}},
+          drag: {draggedPageId, direction, start, pointer: {x, y}},
         });
       }
     },

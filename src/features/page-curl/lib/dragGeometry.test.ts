@@ -1,5 +1,5 @@
 import {
-  getDragGrip,
+  getDragAnchor,
   getDragProgress,
   shouldCompleteTurn,
   type Drag,
@@ -19,28 +19,28 @@ function createDrag(
 describe('getDragProgress', () => {
   it.each([
     ['starts flat for a forward drag', createDrag(1, 300, 300), 0],
-    ['brings the free edge to the finger', createDrag(1, 300, 100), 0.375],
+    ['moves the free edge to the pointer', createDrag(1, 300, 100), 0.375],
     [
       'stays flat behind the start of a forward drag',
       createDrag(1, 300, 380),
       0,
     ],
     ['starts turned for a backward drag', createDrag(-1, 60, 60), 1],
-    ['brings the fold to the finger', createDrag(-1, 60, 300), 0.25],
+    ['moves the fold to the pointer', createDrag(-1, 60, 300), 0.25],
   ])('%s', (_, drag, expected) => {
     expect(getDragProgress(SIZE, drag)).toBe(expected);
   });
 });
 
-describe('getDragGrip', () => {
+describe('getDragAnchor', () => {
   it.each([
     [80, -1],
     [400, 1],
     [720, 1],
   ])('gives a drag at y = %d a tilt with sign %d', (y, expectedSign) => {
-    expect(Math.sign(getDragGrip(SIZE, createDrag(1, 380, 200, y)).tilt)).toBe(
-      expectedSign,
-    );
+    expect(
+      Math.sign(getDragAnchor(SIZE, createDrag(1, 380, 200, y)).tilt),
+    ).toBe(expectedSign);
   });
 });
 

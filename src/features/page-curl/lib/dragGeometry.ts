@@ -1,4 +1,6 @@
-import {clamp, type Grip, type PageSize} from './foldGeometry';
+import {clamp} from 'react-native-reanimated';
+
+import type {FoldAnchor, PageSize} from './foldGeometry';
 
 export interface Point {
   x: number;
@@ -14,8 +16,8 @@ export interface Drag {
   pointer: Point;
 }
 
-/** The page reaches a finger that started away from its edge after this distance. */
-const CATCH_UP_DISTANCE = 90;
+/** The drag distance, in points, after which the page tracks the pointer exactly. */
+const CONVERGENCE_DISTANCE = 90;
 /** Above the middle, so that a drag at thumb height lifts the bottom corner. */
 const ZERO_TILT_HEIGHT_RATIO = 0.33;
 const TILT_PER_PAGE_HEIGHT = 1.2;
@@ -23,31 +25,35 @@ const COMPLETION_WIDTH_RATIO = 0.3;
 /** In points per second. */
 const FLICK_VELOCITY = 350;
 
-function getTravel({direction, start, pointer}: Drag): number {
+function getDragDistance({direction, start, pointer}: Drag): number {
   'worklet';
   return (start.x - pointer.x) * direction;
 }
 
-/** Forwards, the finger holds the free edge of the page. Backwards, it holds the fold. */
+/** Forwards, the free edge of the page tracks the pointer. Backwards, the fold does. */
 export function getDragProgress({width}: PageSize, drag: Drag): number {
   'worklet';
-  const catchUpRatio = clamp(getTravel(drag) / CATCH_UP_DISTANCE, 0, 1);
+  const convergenceRatio = clamp(
+    getDragDistance(drag) / CONVERGENCE_DISTANCE,
+    0,
+    1,
+  );
   const pointerRatio = clamp(drag.pointer.x / width, 0, 1);
   return drag.direction === 1
-    ? (catchUpRatio * (1 - pointerRatio)) / 2
-    : 1 - catchUpRatio * pointerRatio;
+    ? (convergenceRatio * (1 - pointerRatio)) / 2
+    : 1 - convergenceRatio * pointerRatio;
 }
 
-export function getDragGrip(
+export function getDragAnchor(
   {height}: PageSize,
   {direction, start, pointer}: Drag,
-): Grip {
+): FoldAnchor {
   'worklet';
-  const heldRatio = start.y / height - ZERO_TILT_HEIGHT_RATIO;
-  const raisedRatio = ((start.y - pointer.y) / height) * direction;
+  const startRatio = start.y / height - ZERO_TILT_HEIGHT_RATIO;
+  const verticalDragRatio = ((start.y - pointer.y) / height) * direction;
   return {
     y: clamp(pointer.y, 0, height),
-    tilt: (heldRatio + raisedRatio) * TILT_PER_PAGE_HEIGHT,
+    tilt: (startRatio + verticalDragRatio) * TILT_PER_PAGE_HEIGHT,
   };
 }
 
@@ -60,5 +66,5 @@ export function shouldCompleteTurn(
   'worklet';
   return Math.abs(velocityX) >= FLICK_VELOCITY
     ? velocityX * drag.direction < 0
-    : getTravel(drag) >= width * COMPLETION_WIDTH_RATIO;
+    : getDragDistance(drag) >= width * COMPLETION_WIDTH_RATIO;
 }

@@ -4,7 +4,7 @@ import {getFold, type Fold} from './foldGeometry';
 
 const SIZE = {width: 400, height: 800};
 
-const gripArbitrary = fc.record({
+const anchorArbitrary = fc.record({
   y: fc.integer({min: 0, max: 800}),
   tilt: fc.double({min: -2, max: 2, noNaN: true}),
 });
@@ -44,16 +44,19 @@ it('halves the page in the middle of a turn without tilt', () => {
 it.each([
   ['bottom', {y: 700, tilt: 0.4}, [false, true]],
   ['top', {y: 100, tilt: -0.4}, [true, false]],
-])('lifts only the %s corner when it is held there', (_, grip, expected) => {
-  const fold = getFold(SIZE, grip, 0.15);
+])(
+  'lifts only the %s corner when it is dragged there',
+  (_, anchor, expected) => {
+    const fold = getFold(SIZE, anchor, 0.15);
 
-  expect([0, 800].map(y => getDistance(fold, 400, y) > 0)).toEqual(expected);
-});
+    expect([0, 800].map(y => getDistance(fold, 400, y) > 0)).toEqual(expected);
+  },
+);
 
 it('never lifts the spine', async () => {
   await fc.assert(
-    fc.property(gripArbitrary, progressArbitrary, (grip, progress) => {
-      const fold = getFold(SIZE, grip, progress);
+    fc.property(anchorArbitrary, progressArbitrary, (anchor, progress) => {
+      const fold = getFold(SIZE, anchor, progress);
 
       expect(
         Math.max(getDistance(fold, 0, 0), getDistance(fold, 0, 800)),
@@ -63,14 +66,15 @@ it('never lifts the spine', async () => {
   );
 });
 
-it('keeps the free edge under the finger', async () => {
+it('keeps the free edge under the pointer', async () => {
   await fc.assert(
-    fc.property(gripArbitrary, progressArbitrary, (grip, progress) => {
-      const fold = getFold(SIZE, grip, progress);
-      const fingerX = 400 * (1 - 2 * progress);
+    fc.property(anchorArbitrary, progressArbitrary, (anchor, progress) => {
+      const fold = getFold(SIZE, anchor, progress);
+      const pointerX = 400 * (1 - 2 * progress);
 
       const mirroredX =
-        fingerX - 2 * getDistance(fold, fingerX, grip.y) * Math.cos(fold.angle);
+        pointerX -
+        2 * getDistance(fold, pointerX, anchor.y) * Math.cos(fold.angle);
 
       expect(mirroredX).toBeCloseTo(400);
     }),

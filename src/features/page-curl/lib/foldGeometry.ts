@@ -1,10 +1,12 @@
+import {clamp} from 'react-native-reanimated';
+
 export interface PageSize {
   width: number;
   height: number;
 }
 
-/** How a page is held. Its spine is its left edge. */
-export interface Grip {
+/** Where, and at what angle, a page is dragged. Its spine is its left edge. */
+export interface FoldAnchor {
   y: number;
   /** In radians. A positive tilt lifts the bottom corner first. */
   tilt: number;
@@ -25,38 +27,33 @@ const MAX_TILT = Math.PI / 7;
 /** The tilt builds up over this part of a turn, so that a corner does not jump at the start. */
 const TILT_RAMP_PROGRESS = 0.12;
 
-export function clamp(value: number, minimum: number, maximum: number): number {
-  'worklet';
-  return Math.min(Math.max(value, minimum), maximum);
-}
-
 /**
  * At `progress` 0 the page lies flat, and at 1 it is mirrored across its spine. In between, its free
- * edge crosses `grip.y` at x = width × (1 − 2 × progress), and the whole spine stays flat.
+ * edge crosses `anchor.y` at x = width × (1 − 2 × progress), and the whole spine stays flat.
  */
 export function getFold(
   {width, height}: PageSize,
-  grip: Grip,
+  anchor: FoldAnchor,
   progress: number,
 ): Fold {
   'worklet';
-  const edgeTravel = 2 * width * progress;
-  const spineDistance = width - edgeTravel / 2;
+  const edgeDisplacement = 2 * width * progress;
+  const spineDistance = width - edgeDisplacement / 2;
   const tilt =
-    clamp(grip.tilt, -MAX_TILT, MAX_TILT) *
+    clamp(anchor.tilt, -MAX_TILT, MAX_TILT) *
     Math.min(progress / TILT_RAMP_PROGRESS, 1) *
     (1 - progress ** 2);
   const angle = clamp(
     tilt,
-    -Math.atan2(spineDistance, grip.y),
-    Math.atan2(spineDistance, height - grip.y),
+    -Math.atan2(spineDistance, anchor.y),
+    Math.atan2(spineDistance, height - anchor.y),
   );
   // The mirrored edge leans by twice the angle of the fold.
-  const foldX = width - edgeTravel / (1 + 1 / Math.cos(2 * angle));
+  const foldX = width - edgeDisplacement / (1 + 1 / Math.cos(2 * angle));
   const normalX = Math.cos(angle);
   const normalY = Math.sin(angle);
   const offset =
-    (foldX - width / 2) * normalX + (grip.y - height / 2) * normalY;
+    (foldX - width / 2) * normalX + (anchor.y - height / 2) * normalY;
   const cornerOffset = (width * normalX + height * Math.abs(normalY)) / 2;
   const arcLength = Math.min(cornerOffset - offset, 2 * spineDistance);
   return {angle, offset, elevation: clamp(arcLength / (width / 2), 0, 1)};

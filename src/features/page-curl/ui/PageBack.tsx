@@ -16,7 +16,7 @@ interface PageBackProps extends PropsWithChildren {
   fold: DerivedValue<Fold>;
 }
 
-/** The lifted part of a page and its shadows. `children` is the print that shows through. */
+/** The lifted part of a page and its shadows. `children` is the front's content, shown mirrored. */
 export const PageBack: FC<PageBackProps> = ({size, fold, children}) => {
   const {isDark, colors} = useTheme();
   const {backTint, backStops, nextPageShadowStops, boxShadow} = isDark
@@ -40,7 +40,7 @@ export const PageBack: FC<PageBackProps> = ({size, fold, children}) => {
       <FoldClip size={size} fold={fold} side="back">
         <View style={[size, {backgroundColor: colors.readerPage, boxShadow}]}>
           <View style={[styles.surface, {backgroundColor: backTint}]}>
-            <View style={styles.print}>{children}</View>
+            <View style={styles.mirroredContent}>{children}</View>
             <FoldGradient
               size={size}
               fold={fold}
@@ -58,5 +58,5 @@ export const PageBack: FC<PageBackProps> = ({size, fold, children}) => {
 const styles = StyleSheet.create({
   layer: {pointerEvents: 'none'},
   surface: {flex: 1, overflow: 'hidden'},
-  print: {flex: 1, opacity: 0.1, transform: [{scaleX: -1}]},
+  mirroredContent: {flex: 1, opacity: 0.1, transform: [{scaleX: -1}]},
 });

@@ -10,7 +10,7 @@ import {usePageMotion, type PageMotionOptions} from '../hooks/usePageMotion';
 import {FoldClip} from './FoldClip';
 import {PageBack} from './PageBack';
 
-/** Returns a page's print, without a background. Only the current page's front is interactive. */
+/** Returns a page's content, without a background. Only the current page's front is interactive. */
 export type PageRenderer = (
   pageId: number,
   isInteractive: boolean,

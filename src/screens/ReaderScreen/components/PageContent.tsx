@@ -1,13 +1,12 @@
 import {memo, type FC} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
-import {describeUnwrittenChapters, SectionTheme} from '../../../entities/book';
-import {zPillId, type Chapter} from '../../../shared/api';
-import {StateMessage} from '../../../shared/ui';
+import {SectionTheme} from '../../../entities/book';
+import type {Chapter} from '../../../shared/api';
 import type {BookPage} from '../lib/bookPages';
 import type {PageLayout} from '../lib/pageLayout';
 import {useReaderStyles} from '../styles';
+import {EndPage} from './EndPage';
 import {SectionStatus} from './SectionStatus';
 import {TextPage} from './TextPage';
 import {TitlePage} from './TitlePage';
@@ -21,11 +20,9 @@ interface PageContentProps {
 
 export const PageContent: FC<PageContentProps> = memo(
   ({page, layout, chapters, isInteractive}) => {
-    const {t} = useTranslation();
     const styles = useReaderStyles();
     const {section, content} = page;
     const {marginTop, marginBottom} = layout;
-    const isBookComplete = chapters.length === zPillId.options.length;
 
     return (
       <SectionTheme section={section}>
@@ -53,14 +50,9 @@ export const PageContent: FC<PageContentProps> = memo(
                   isInteractive={isInteractive}
                 />
               ) : (
-                <StateMessage
-                  illustration="writing"
-                  title={t(
-                    isBookComplete
-                      ? 'book.reader.finishedTitle'
-                      : 'book.reader.unfinishedTitle',
-                  )}
-                  message={describeUnwrittenChapters(chapters.length)}
+                <EndPage
+                  chapterCount={chapters.length}
+                  isInteractive={isInteractive}
                 />
               )}
             </ScrollView>

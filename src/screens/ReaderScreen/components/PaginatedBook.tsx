@@ -26,7 +26,7 @@ interface PaginatedBookProps {
   onPageChange: (page: BookPage) => void;
 }
 
-const STATUS_BUTTONS_HEIGHT = 160;
+const PAGE_BUTTONS_HEIGHT = 160;
 
 export const PaginatedBook: FC<PaginatedBookProps> = ({
   chapters,
@@ -67,7 +67,7 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
   const currentPage = findPage(pages, location);
   // A title page and the first page after it do not depend on the measurement.
   const isPageKnown = !isInitializing || location.position <= 1;
-  const hasButtons = currentPage.content.kind === 'status';
+  const hasButtons = ['status', 'end'].includes(currentPage.content.kind);
 
   const renderPage = useCallback(
     (pageId: number, isInteractive: boolean) => (
@@ -98,9 +98,7 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
           currentPageId={currentPage.id}
           edgeInsets={{
             top: layout.marginTop,
-            bottom: hasButtons
-              ? layout.marginBottom + STATUS_BUTTONS_HEIGHT
-              : 0,
+            bottom: hasButtons ? layout.marginBottom + PAGE_BUTTONS_HEIGHT : 0,
           }}
           renderPage={renderPage}
           onPageChange={pageId => onPageChange(pagesById[pageId])}

@@ -12,7 +12,7 @@ interface ParagraphMeasurerProps {
   onMeasure: (lineCounts: LineCounts) => void;
 }
 
-/** Lays `paragraphs` out unseen, and reports their line counts once it has them all. */
+/** Lays `paragraphs` out invisibly, and reports their line counts once it has them all. */
 export const ParagraphMeasurer: FC<ParagraphMeasurerProps> = ({
   paragraphs,
   typography,

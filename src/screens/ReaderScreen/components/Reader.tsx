@@ -1,15 +1,23 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo, StatusBar, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 
 import {useBookSections, type LoadedBook} from '../../../entities/book';
-import {ListenControl} from '../../../features/audio-playback';
-import {IconButton, ScreenHeader, spacing, useTheme} from '../../../shared/ui';
+import {
+  ListenControl,
+  useAudioPrefetch,
+} from '../../../features/audio-playback';
+import {
+  IconButton,
+  ScreenHeader,
+  spacing,
+  useStatusBarStyle,
+  useTheme,
+} from '../../../shared/ui';
 import {useBookLocation} from '../hooks/useBookLocation';
 import {useNarration} from '../hooks/useNarration';
 import type {BookPage} from '../lib/bookPages';
@@ -34,7 +42,6 @@ export const Reader: FC<ReaderProps> = ({
   const {t} = useTranslation();
   const {isDark} = useTheme();
   const styles = useReaderStyles();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const {width, height} = useSafeAreaFrame();
   const sections = useBookSections(book);
@@ -47,6 +54,10 @@ export const Reader: FC<ReaderProps> = ({
     () => ({width, height: pageHeight}),
     [width, pageHeight],
   );
+
+  useStatusBarStyle(isDark ? 'light' : 'dark');
+  // In the background, iOS suspends the app soon after a track ends.
+  useAudioPrefetch(nextSection?.audioUrl);
 
   const handlePageChange = (page: BookPage): void => {
     const {content, section} = page;
@@ -73,9 +84,6 @@ export const Reader: FC<ReaderProps> = ({
 
   return (
     <View style={styles.reader}>
-      {isFocused && (
-        <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      )}
       <View style={[styles.header, {top: insets.top}]}>
         <ScreenHeader
           trailing={

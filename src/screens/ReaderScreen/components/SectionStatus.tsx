@@ -1,12 +1,11 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import type {BookSection} from '../../../entities/book';
 import {ChapterProgress} from '../../../features/chapter-generation';
 import {useRootNavigation} from '../../../shared/routes';
-import {Button, FadeIn, StateMessage} from '../../../shared/ui';
-import {useReaderStyles} from '../styles';
+import {Button, StateMessage} from '../../../shared/ui';
+import {PageAction} from './PageAction';
 
 interface SectionStatusProps {
   section: BookSection;
@@ -19,7 +18,6 @@ export const SectionStatus: FC<SectionStatusProps> = ({
   isInteractive,
 }) => {
   const {t} = useTranslation();
-  const styles = useReaderStyles();
   const navigation = useRootNavigation();
 
   if (section.status !== 'locked' || !section.chapter) {
@@ -32,20 +30,17 @@ export const SectionStatus: FC<SectionStatusProps> = ({
       illustration="locked"
       title={t('book.reader.lockedTitle')}
       message={t('book.reader.lockedMessage', {pill})}>
-      <View style={styles.pageAction}>
-        {isInteractive && (
-          <FadeIn>
-            <Button
-              label={t('book.reader.unlockChapter', {pill})}
-              onPress={() =>
-                navigation.navigate('Paywall', {
-                  offer: {kind: 'chapter', pillId},
-                })
-              }
-            />
-          </FadeIn>
-        )}
-      </View>
+      <PageAction isInteractive={isInteractive}>
+        <Button
+          label={t('book.reader.unlockChapter', {pill})}
+          icon="lock-outline"
+          onPress={() =>
+            navigation.navigate('Paywall', {
+              offer: {kind: 'chapter', pillId},
+            })
+          }
+        />
+      </PageAction>
     </StateMessage>
   );
 };

@@ -55,15 +55,15 @@ export const TextPage: FC<TextPageProps> = ({
           styles.column,
           {width, height: layout.linesPerPage * lineHeight},
         ]}>
-        {content.paragraphs.map(({text, firstLine}) => (
+        {content.paragraphs.map(({text, firstLineIndex}) => (
           <NativeText
-            key={firstLine}
+            key={firstLineIndex}
             aria-hidden
             allowFontScaling={false}
             style={[
               paragraphStyle,
               styles.paragraph,
-              {top: firstLine * lineHeight},
+              {top: firstLineIndex * lineHeight},
             ]}>
             {text}
           </NativeText>

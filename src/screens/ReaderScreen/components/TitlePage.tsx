@@ -12,6 +12,7 @@ import {AiSourceLabel} from '../../../features/content-report';
 import {ArchFrame, spacing, Text} from '../../../shared/ui';
 import type {PageLayout} from '../lib/pageLayout';
 import {useReaderStyles} from '../styles';
+import {PageAction} from './PageAction';
 
 interface TitlePageProps {
   section: BookSection;
@@ -81,15 +82,13 @@ export const TitlePage: FC<TitlePageProps> = ({
         </Text>
       )}
       {body !== null && chapter.source === 'ai' && (
-        <View style={styles.pageAction}>
-          {isInteractive && (
-            <AiSourceLabel
-              source={chapter.source}
-              contentKind="chapter"
-              contentId={chapter.id}
-            />
-          )}
-        </View>
+        <PageAction isInteractive={isInteractive}>
+          <AiSourceLabel
+            source={chapter.source}
+            contentKind="chapter"
+            contentId={chapter.id}
+          />
+        </PageAction>
       )}
     </View>
   );

@@ -37,7 +37,8 @@ export function useNarration(
 
   return {
     narratedSection: audibleSections[narratedIndex],
-    nextSection: audibleSections[narratedIndex + 1],
+    nextSection:
+      narratedIndex === -1 ? undefined : audibleSections[narratedIndex + 1],
     startNarration: sectionId =>
       setNarratedId(findStartSection(sections, sectionId)?.id),
     stopNarration: () => setNarratedId(undefined),

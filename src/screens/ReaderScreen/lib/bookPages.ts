@@ -3,13 +3,13 @@ import type {LineGrid} from './pageLayout';
 import {
   paginateText,
   type LineCounts,
-  type PlacedParagraph,
+  type PositionedParagraph,
 } from './paginateText';
 
 export interface TextContent {
   kind: 'text';
-  paragraphs: PlacedParagraph[];
-  /** This page's share of the body, for screen readers. */
+  paragraphs: PositionedParagraph[];
+  /** The part of the body on this page, for screen readers. */
   spokenText: string;
 }
 
@@ -90,10 +90,10 @@ export function findPage(
   pages: BookPage[],
   {sectionId, revision, position}: BookLocation,
 ): BookPage {
-  const reachedPages = pages.filter(
+  const candidatePages = pages.filter(
     page =>
       page.section.id === sectionId &&
       page.position <= (page.section.revision === revision ? position : 0),
   );
-  return reachedPages.at(-1) ?? pages[0];
+  return candidatePages.at(-1) ?? pages[0];
 }

@@ -31,8 +31,8 @@ const linesPerPageArbitrary = fc.integer({min: 4, max: 30});
 
 it('continues a paragraph on the next page', () => {
   expect(paginate([6, 7], 10, 2).slices).toMatchObject([
-    {paragraphs: [{firstLine: 2}, {firstLine: 8}]},
-    {paragraphs: [{firstLine: -2}]},
+    {paragraphs: [{firstLineIndex: 2}, {firstLineIndex: 8}]},
+    {paragraphs: [{firstLineIndex: -2}]},
   ]);
 });
 
@@ -61,10 +61,10 @@ it('shows every line once and in order', async () => {
 
         const visibleLines = slices
           .flatMap(slice => slice.paragraphs)
-          .flatMap(({text, firstLine}) =>
+          .flatMap(({text, firstLineIndex}) =>
             listLines(paragraphs.indexOf(text)).slice(
-              Math.max(-firstLine, 0),
-              linesPerPage - firstLine,
+              Math.max(-firstLineIndex, 0),
+              linesPerPage - firstLineIndex,
             ),
           );
 

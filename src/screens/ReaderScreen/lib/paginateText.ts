@@ -1,15 +1,15 @@
 import type {LineGrid} from './pageLayout';
 
-export interface PlacedParagraph {
+export interface PositionedParagraph {
   text: string;
   /** Counted from the top of the page: negative when the paragraph starts on an earlier one. */
-  firstLine: number;
+  firstLineIndex: number;
   lineCount: number;
 }
 
 export interface TextSlice {
   /** Every paragraph that has a line on the page. The page clips their other lines. */
-  paragraphs: PlacedParagraph[];
+  paragraphs: PositionedParagraph[];
   /** The index in the body of the page's first word, estimated from its line. */
   startOffset: number;
 }
@@ -30,13 +30,13 @@ export function splitParagraphs(body: string): string[] {
 /** Assumes lines of equal length, and a last line that is half full. */
 function estimateLineOffset({
   text,
-  firstLine,
+  firstLineIndex,
   lineCount,
-}: PlacedParagraph): number {
-  if (firstLine >= 0) {
+}: PositionedParagraph): number {
+  if (firstLineIndex >= 0) {
     return 0;
   }
-  const offset = (-firstLine * text.length) / (lineCount - 0.5);
+  const offset = (-firstLineIndex * text.length) / (lineCount - 0.5);
   return text.lastIndexOf(' ', offset) + 1;
 }
 
@@ -47,7 +47,7 @@ export function paginateText(
   {linesPerPage, headingLineCount}: LineGrid,
 ): TextSlice[] {
   const slices: TextSlice[] = [];
-  let paragraphLine = headingLineCount;
+  let paragraphLineIndex = headingLineCount;
   let paragraphOffset = 0;
 
   for (const text of splitParagraphs(body)) {
@@ -55,14 +55,14 @@ export function paginateText(
     if (lineCount === undefined) {
       return [{paragraphs: [], startOffset: 0}];
     }
-    const firstPageIndex = Math.floor(paragraphLine / linesPerPage);
+    const firstPageIndex = Math.floor(paragraphLineIndex / linesPerPage);
     const lastPageIndex = Math.floor(
-      (paragraphLine + lineCount - 1) / linesPerPage,
+      (paragraphLineIndex + lineCount - 1) / linesPerPage,
     );
     for (let index = firstPageIndex; index <= lastPageIndex; index++) {
       const paragraph = {
         text,
-        firstLine: paragraphLine - index * linesPerPage,
+        firstLineIndex: paragraphLineIndex - index * linesPerPage,
         lineCount,
       };
       slices[index] ??= {
@@ -71,7 +71,7 @@ export function paginateText(
       };
       slices[index].paragraphs.push(paragraph);
     }
-    paragraphLine += lineCount;
+    paragraphLineIndex += lineCount;
     paragraphOffset += text.length;
   }
   return slices;
