@@ -55,7 +55,8 @@ export function getDateEnd(
   {timezone, timezoneEffectiveAt}: UserCalendar,
   date: string,
 ): Date {
-  const midnight = moment.tz(addDays(date, 1), DATE_FORMAT, timezone).toDate();
+  const nextDateParts = parseDate(date).add(1, 'day').toArray();
+  const midnight = moment.tz(nextDateParts, timezone).toDate();
   return timezoneEffectiveAt !== null && timezoneEffectiveAt > midnight
     ? timezoneEffectiveAt
     : midnight;

@@ -1,4 +1,4 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import {findSetRevision, type Catalog} from '../../catalog/catalog.ts';
 import {
   getTopTraits,
@@ -6,7 +6,8 @@ import {
   type CardText,
   type PlayedSet,
 } from '../../content/index.ts';
-import type {QueryExecutor} from '../../db/database.ts';
+import {definePreparedQuery, type QueryExecutor} from '../../db/database.ts';
+import {createPlaceholders} from '../../db/placeholders.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
 import {ApiError} from '../../http/errors.ts';
 import {attempts, type AttemptRow, type StoredCard} from './tables.ts';
@@ -44,14 +45,22 @@ export function buildCard(
   };
 }
 
-/** Does nothing when the attempt already has a card. */
+const updateCard = definePreparedQuery(database =>
+  database
+    .update(attempts)
+    .set({...createPlaceholders(attempts, ['card']), generationDeadline: null})
+    .where(
+      and(eq(attempts.id, sql.placeholder('attemptId')), isNull(attempts.card)),
+    )
+    .prepare('update_card'),
+);
+
+/** Returns false, and stores nothing, when the attempt already has a card. */
 export async function storeCard(
   executor: QueryExecutor,
   attemptId: string,
   card: StoredCard,
-): Promise<void> {
-  await executor
-    .update(attempts)
-    .set({card, generationDeadline: null})
-    .where(and(eq(attempts.id, attemptId), isNull(attempts.card)));
+): Promise<boolean> {
+  const {rowCount} = await updateCard(executor).execute({attemptId, card});
+  return rowCount === 1;
 }

@@ -168,8 +168,10 @@ export async function createTemplateCard(
     getPlayedSet(catalog, attempt),
     clock.getCurrentTime(),
   );
-  await storeCard(database, attemptId, card);
-  return getAttempt(database, user.id, attemptId);
+  const isStored = await storeCard(database, attemptId, card);
+  return isStored
+    ? {...attempt, card}
+    : getAttempt(database, user.id, attemptId);
 }
 
 export async function retryAttempt(

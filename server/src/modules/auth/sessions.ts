@@ -1,6 +1,11 @@
 import {createHash, randomBytes} from 'node:crypto';
-import {eq, isNull} from 'drizzle-orm';
-import {getSingleRow, type Database} from '../../db/database.ts';
+import {eq, isNull, sql} from 'drizzle-orm';
+import {
+  definePreparedQuery,
+  getSingleRow,
+  type Database,
+} from '../../db/database.ts';
+import {createPlaceholders} from '../../db/placeholders.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {serializeUser} from '../users/service.ts';
 import {users} from '../users/tables.ts';
@@ -11,30 +16,44 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+const upsertUserWithSession = definePreparedQuery(database => {
+  const user = database.$with('upserted_user').as(
+    database
+      .insert(users)
+      .values(createPlaceholders(users, ['email', 'timezone', 'createdAt']))
+      .onConflictDoUpdate({
+        target: users.email,
+        targetWhere: isNull(users.deleteRequestedAt),
+        set: {email: sql`excluded.email`},
+      })
+      .returning(),
+  );
+  const session = database.$with('inserted_session').as(
+    database.insert(sessions).values({
+      ...createPlaceholders(sessions, ['tokenHash', 'createdAt']),
+      userId: sql`(select ${user.id} from ${user})`,
+    }),
+  );
+  return database
+    .with(user, session)
+    .select()
+    .from(user)
+    .prepare('upsert_user_with_session');
+});
+
 /** Creates a session for a verified address. `timezone` applies to a new user only. */
 export async function createSession(
   {clock, database, languageService}: Dependencies,
   {email, timezone}: {email: string; timezone: string},
 ): Promise<Session> {
   const token = randomBytes(32).toString('base64url');
-  const createdAt = clock.getCurrentTime();
-  return database.transaction(async transaction => {
-    const user = getSingleRow(
-      await transaction
-        .insert(users)
-        .values({email, timezone, createdAt})
-        .onConflictDoUpdate({
-          target: users.email,
-          targetWhere: isNull(users.deleteRequestedAt),
-          set: {email},
-        })
-        .returning(),
-    );
-    await transaction
-      .insert(sessions)
-      .values({tokenHash: hashToken(token), userId: user.id, createdAt});
-    return {token, user: serializeUser(user, languageService)};
+  const rows = await upsertUserWithSession(database).execute({
+    email,
+    timezone,
+    tokenHash: hashToken(token),
+    createdAt: clock.getCurrentTime(),
   });
+  return {token, user: serializeUser(getSingleRow(rows), languageService)};
 }
 
 export async function deleteSession(

@@ -1,6 +1,6 @@
 import {createHmac, randomInt} from 'node:crypto';
-import {eq} from 'drizzle-orm';
-import type {Transaction} from '../../db/database.ts';
+import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery, type Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {enforceRateLimit} from '../../http/rate-limits.ts';
@@ -24,7 +24,7 @@ interface CodeRequest {
   purpose: CodePurpose;
 }
 
-function computeKeyedHash(secret: string, ...values: string[]): string {
+export function computeKeyedHash(secret: string, ...values: string[]): string {
   return createHmac('sha256', secret)
     .update(JSON.stringify(values))
     .digest('base64url');
@@ -68,19 +68,38 @@ export async function sendCode(
     .onConflictDoUpdate({target: signInCodes.emailHash, set: values});
 }
 
-/** Returns a rejection instead of throwing it, so that the failure count is committed. */
+const matchesEmail = eq(signInCodes.emailHash, sql.placeholder('emailHash'));
+const matchesCode = eq(signInCodes.codeHash, sql.placeholder('codeHash'));
+const isFailure = sql`not ${matchesCode} and ${signInCodes.expiresAt} > ${sql.placeholder('now')}`;
+
+/** Counts a failure and reads the code in one statement, so that parallel tries cannot exceed the limit. */
+const recordTry = definePreparedQuery(database =>
+  database
+    .update(signInCodes)
+    .set({failureCount: sql`${signInCodes.failureCount} + (${isFailure})::int`})
+    .where(matchesEmail)
+    .returning()
+    .prepare('record_sign_in_code_try'),
+);
+
+const deleteCode = definePreparedQuery(database =>
+  database
+    .delete(signInCodes)
+    .where(and(matchesEmail, matchesCode))
+    .prepare('delete_sign_in_code'),
+);
+
 async function checkCode(
-  transaction: Transaction,
+  database: Database,
   emailHash: string,
   codeHash: string,
   now: Date,
 ): Promise<CodeRejection | null> {
-  const matchesEmail = eq(signInCodes.emailHash, emailHash);
-  const [storedCode] = await transaction
-    .select()
-    .from(signInCodes)
-    .where(matchesEmail)
-    .for('update');
+  const [storedCode] = await recordTry(database).execute({
+    emailHash,
+    codeHash,
+    now,
+  });
   if (!storedCode) {
     return 'code_invalid';
   }
@@ -91,15 +110,11 @@ async function checkCode(
     return 'code_expired';
   }
   if (storedCode.codeHash !== codeHash) {
-    const failureCount = storedCode.failureCount + 1;
-    await transaction
-      .update(signInCodes)
-      .set({failureCount})
-      .where(matchesEmail);
-    return failureCount >= MAX_FAILURE_COUNT ? 'code_locked' : 'code_invalid';
+    return 'code_invalid';
   }
-  await transaction.delete(signInCodes).where(matchesEmail);
-  return null;
+  // Of parallel requests with the correct code, only one deletes it.
+  const {rowCount} = await deleteCode(database).execute({emailHash, codeHash});
+  return rowCount === 1 ? null : 'code_invalid';
 }
 
 /** Deletes the address's code if `code` matches it, and throws otherwise. */
@@ -109,13 +124,11 @@ export async function consumeCode(
   clientIp: string,
 ): Promise<void> {
   await enforceRateLimit(rateLimiters.verificationsPerIp, clientIp);
-  const rejection = await database.transaction(transaction =>
-    checkCode(
-      transaction,
-      computeKeyedHash(authSecret, email),
-      computeKeyedHash(authSecret, email, purpose, code),
-      clock.getCurrentTime(),
-    ),
+  const rejection = await checkCode(
+    database,
+    computeKeyedHash(authSecret, email),
+    computeKeyedHash(authSecret, email, purpose, code),
+    clock.getCurrentTime(),
   );
   if (rejection) {
     throw new ApiError(rejection, REJECTION_MESSAGES[rejection]);

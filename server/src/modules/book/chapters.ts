@@ -1,36 +1,19 @@
-import {
-  and,
-  eq,
-  inArray,
-  isNotNull,
-  isNull,
-  min,
-  sql,
-  type SQL,
-} from 'drizzle-orm';
-import {
-  composeChapter,
-  getTopTraits,
-  resolveChapterAnswers,
-  type ChapterText,
-  type PillId,
-  type ResolvedAnswer,
-} from '../../content/index.ts';
-import {requireValue} from '../../content/require-value.ts';
+import {randomUUID} from 'node:crypto';
+import {and, eq, isNull, sql, type Placeholder, type SQL} from 'drizzle-orm';
+import type {ChapterText} from '../../content/index.ts';
 import {countWords} from '../../content/text.ts';
-import type {Database, QueryExecutor} from '../../db/database.ts';
+import {
+  definePreparedQuery,
+  type Database,
+  type QueryExecutor,
+} from '../../db/database.ts';
+import {createPlaceholders} from '../../db/placeholders.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
-import {getPlayedSet} from '../attempts/cards.ts';
-import {getSetProgress} from '../attempts/set-progress.ts';
-import {attempts} from '../attempts/tables.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
-import {lockUser, type UserContext} from '../users/user-context.ts';
 import {getChapterAudioText} from './audio-text.ts';
+import type {ChapterInput, ChapterOutline} from './chapter-input.ts';
 import {PARAGRAPH_SEPARATOR} from './schemas.ts';
 import {chapters, type ChapterRow} from './tables.ts';
-
-/** The columns that follow from the answers, whichever source words the text. */
-type ChapterOutline = Pick<ChapterRow, 'attemptIds' | 'traits' | 'imageKey'>;
 
 /** Identifies a chapter and the text that it had when it was read. */
 export type ChapterVersion = Pick<
@@ -38,139 +21,137 @@ export type ChapterVersion = Pick<
   'id' | 'pillId' | 'revision' | 'wordCount'
 >;
 
-interface ChapterInput {
-  outline: ChapterOutline;
-  answers: ResolvedAnswer[];
-  templateText: ChapterText;
-}
-
-interface WrittenChapter {
+export interface WrittenChapter {
   outline: ChapterOutline;
   text: ChapterText;
   source: ContentSource;
   generatedAt: Date;
 }
 
-/** Reads the newest result of each played set of a completed pill. */
-export async function loadChapterInput(
-  database: Database,
-  {catalog, user}: UserContext,
-  pillId: PillId,
-): Promise<ChapterInput> {
-  const {results} = await getSetProgress(database, user.id);
-  const attemptIds = results
-    .filter(result => result.pillId === pillId)
-    .map(result => result.id);
-  const attemptRows = await database
-    .select()
-    .from(attempts)
-    .where(inArray(attempts.id, attemptIds))
-    .orderBy(attempts.setIndex);
-  const playedSets = attemptRows.map(row => getPlayedSet(catalog, row));
-  const {set} = requireValue(playedSets.at(-1), `result of pill ${pillId}`);
-  const answers = resolveChapterAnswers(playedSets);
-  const traits = getTopTraits(answers);
+const EMPTY_TEXT_COLUMNS = {
+  body: null,
+  wordCount: null,
+  audioUrl: null,
+  source: null,
+  generatedAt: null,
+};
+
+const contentPlaceholders = createPlaceholders(chapters, [
+  'attemptIds',
+  'traits',
+  'imageKey',
+  'title',
+  'body',
+  'wordCount',
+  'audioUrl',
+  'source',
+  'generatedAt',
+]);
+
+function buildTextColumns(
+  chapterId: string,
+  {text, source, generatedAt}: WrittenChapter,
+): Pick<ChapterRow, keyof typeof EMPTY_TEXT_COLUMNS> {
+  const body = text.paragraphs.join(PARAGRAPH_SEPARATOR);
   return {
-    outline: {attemptIds, traits, imageKey: set.imageKeyByTrait[traits[0]]},
-    answers,
-    templateText: composeChapter(catalog.templates, pillId, playedSets),
+    body,
+    wordCount: countWords(body),
+    audioUrl: buildAudioUrl('chapter', chapterId, getChapterAudioText(text)),
+    source,
+    generatedAt,
   };
 }
 
-function listInCompletionOrder(
+const insertChapter = definePreparedQuery(database =>
+  database
+    .insert(chapters)
+    .values({
+      ...createPlaceholders(chapters, [
+        'id',
+        'userId',
+        'pillId',
+        'completedAt',
+      ]),
+      ...contentPlaceholders,
+      order: sql`(select coalesce(max("order"), 0) + 1 from ${chapters} where user_id = ${sql.placeholder('userId')})`,
+    })
+    .onConflictDoNothing()
+    .prepare('insert_chapter'),
+);
+
+/**
+ * Appends a chapter, which is only a title page when `writtenChapter` is null.
+ * Returns false when a parallel request took its pill or its order.
+ */
+export async function appendChapter(
   database: Database,
   userId: string,
-  pillIds: PillId[],
-): Promise<Pick<ChapterRow, 'pillId' | 'completedAt'>[]> {
-  const completedAt = sql`min(${attempts.submittedAt})`.mapWith(
-    attempts.submittedAt,
-  );
-  return database
-    .select({pillId: attempts.pillId, completedAt})
-    .from(attempts)
-    .where(
-      and(
-        eq(attempts.userId, userId),
-        inArray(attempts.pillId, pillIds),
-        isNotNull(attempts.card),
-      ),
-    )
-    .groupBy(attempts.pillId)
-    .orderBy(completedAt, min(attempts.sequenceNumber));
-}
-
-/** Appends a chapter for each of `pillIds`, or updates its title page while it has no body. */
-export async function storeTitlePages(
-  database: Database,
-  userContext: UserContext,
-  pillIds: PillId[],
-): Promise<void> {
-  const userId = userContext.user.id;
-  for (const completion of await listInCompletionOrder(
-    database,
+  {pillId, completedAt, outline, templateText}: ChapterInput,
+  writtenChapter: WrittenChapter | null,
+): Promise<boolean> {
+  const id = randomUUID();
+  const {rowCount} = await insertChapter(database).execute({
+    id,
     userId,
-    pillIds,
-  )) {
-    const {outline, templateText} = await loadChapterInput(
-      database,
-      userContext,
-      completion.pillId,
-    );
-    const titlePage = {...outline, title: templateText.title};
-    await database.transaction(async transaction => {
-      // The lock keeps parallel requests from assigning the same order.
-      if (!(await lockUser(transaction, userId))) {
-        return;
-      }
-      const chapterCount = await transaction.$count(
-        chapters,
-        eq(chapters.userId, userId),
-      );
-      await transaction
-        .insert(chapters)
-        .values({...completion, ...titlePage, userId, order: chapterCount + 1})
-        .onConflictDoUpdate({
-          target: [chapters.userId, chapters.pillId],
-          set: titlePage,
-          setWhere: isNull(chapters.body),
-        });
-    });
-  }
+    pillId,
+    completedAt,
+    ...outline,
+    title: templateText.title,
+    ...(writtenChapter
+      ? buildTextColumns(id, writtenChapter)
+      : EMPTY_TEXT_COLUMNS),
+  });
+  return rowCount === 1;
 }
 
-/** Matches the row of `chapter` unless a text has been stored since it was read. */
-export function hasSameText({
-  id,
-  wordCount,
-  revision,
-}: ChapterVersion): SQL | undefined {
-  return and(
-    eq(chapters.id, id),
-    wordCount === null
-      ? isNull(chapters.body)
-      : eq(chapters.revision, revision),
-  );
+/** Does nothing once the chapter has a body. */
+export async function updateTitlePage(
+  database: Database,
+  chapterId: string,
+  {outline, templateText}: ChapterInput,
+): Promise<void> {
+  await database
+    .update(chapters)
+    .set({...outline, title: templateText.title})
+    .where(and(eq(chapters.id, chapterId), isNull(chapters.body)));
 }
 
+/** The first text is revision 1. */
+export function getNextRevision({revision, wordCount}: ChapterVersion): number {
+  return wordCount === null ? 1 : revision + 1;
+}
+
+/** Matches the chapter until its text of `revision` has been stored. */
+export function awaitsRevision(
+  chapterId: string | Placeholder,
+  revision: number | Placeholder,
+): SQL {
+  return sql`${chapters.id} = ${chapterId} and (${chapters.body} is null or ${chapters.revision} < ${revision})`;
+}
+
+const updateChapterText = definePreparedQuery(database =>
+  database
+    .update(chapters)
+    .set({
+      ...contentPlaceholders,
+      ...createPlaceholders(chapters, ['revision']),
+      generationDeadline: null,
+    })
+    .where(awaitsRevision(sql.placeholder('id'), sql.placeholder('revision')))
+    .prepare('update_chapter_text'),
+);
+
+/** Does nothing when a text has been stored since `chapter` was read. */
 export async function storeChapterText(
   executor: QueryExecutor,
   chapter: ChapterVersion,
-  {outline, text, source, generatedAt}: WrittenChapter,
+  writtenChapter: WrittenChapter,
 ): Promise<void> {
-  const isRewrite = chapter.wordCount !== null;
-  const body = text.paragraphs.join(PARAGRAPH_SEPARATOR);
-  await executor
-    .update(chapters)
-    .set({
-      ...outline,
-      title: text.title,
-      body,
-      wordCount: countWords(body),
-      audioUrl: buildAudioUrl('chapter', chapter.id, getChapterAudioText(text)),
-      source,
-      generatedAt,
-      revision: isRewrite ? chapter.revision + 1 : chapter.revision,
-      generationDeadline: null,
-    })
-    .where(hasSameText(chapter));
+  await updateChapterText(executor).execute({
+    id: chapter.id,
+    revision: getNextRevision(chapter),
+    ...writtenChapter.outline,
+    title: writtenChapter.text.title,
+    ...buildTextColumns(chapter.id, writtenChapter),
+  });
 }

@@ -4,7 +4,8 @@ import {GENERATION_JOB_OPTIONS} from '../../generation/generation-jobs.ts';
 import {generateContent} from '../../generation/policy.ts';
 import type {JobDefinition} from '../../jobs/job-queue.ts';
 import {findUserContext} from '../users/user-context.ts';
-import {loadChapterInput, storeChapterText} from './chapters.ts';
+import {loadChapterInput} from './chapter-input.ts';
+import {storeChapterText} from './chapters.ts';
 import {chapters} from './tables.ts';
 
 export const generateChapterJob: JobDefinition<{

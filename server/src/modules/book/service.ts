@@ -1,20 +1,11 @@
-import {and, isNull, lte, or} from 'drizzle-orm';
 import {PILL_IDS, type PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {getJobDeadline} from '../../generation/generation-jobs.ts';
 import {ApiError} from '../../http/errors.ts';
-import {enqueueJob} from '../../jobs/job-queue.ts';
-import {getSetProgress} from '../attempts/set-progress.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
-import {
-  hasSameText,
-  loadChapterInput,
-  storeChapterText,
-  storeTitlePages,
-  type ChapterVersion,
-} from './chapters.ts';
-import {generateChapterJob} from './jobs.ts';
+import {loadChapterInput} from './chapter-input.ts';
+import {storeChapterText, updateTitlePage} from './chapters.ts';
+import {addChapters, buildTemplateChapter, startChapter} from './generation.ts';
 import {
   getBookRows,
   getReadableChapter,
@@ -23,65 +14,13 @@ import {
 } from './queries.ts';
 import type {Book, ChapterBody} from './schemas.ts';
 import {serializeBook} from './serialization.ts';
-import {chapters} from './tables.ts';
 
-async function storeTemplateChapter(
-  {clock, database}: Dependencies,
-  userContext: UserContext,
-  chapter: ChapterVersion,
-): Promise<void> {
-  const {outline, templateText} = await loadChapterInput(
-    database,
-    userContext,
-    chapter.pillId,
+function listPillsWithoutChapter({chapterRows, results}: BookRows): PillId[] {
+  return PILL_IDS.filter(
+    pillId =>
+      !chapterRows.some(row => row.pillId === pillId) &&
+      results.some(result => result.pillId === pillId),
   );
-  await storeChapterText(database, chapter, {
-    outline,
-    text: templateText,
-    source: 'template',
-    generatedAt: clock.getCurrentTime(),
-  });
-}
-
-/** Parallel calls enqueue one job, and a pending chapter gets none. */
-async function startChapter(
-  dependencies: Dependencies,
-  userContext: UserContext,
-  chapter: ChapterVersion,
-): Promise<void> {
-  const {clock, database, jobQueue} = dependencies;
-  const generationDeadline = getJobDeadline(dependencies, userContext.user);
-  if (!generationDeadline) {
-    return storeTemplateChapter(dependencies, userContext, chapter);
-  }
-  const isNotPending = or(
-    isNull(chapters.generationDeadline),
-    lte(chapters.generationDeadline, clock.getCurrentTime()),
-  );
-  await database.transaction(async transaction => {
-    const {rowCount} = await transaction
-      .update(chapters)
-      .set({generationDeadline})
-      .where(and(hasSameText(chapter), isNotPending));
-    if (rowCount === 1) {
-      await enqueueJob(
-        jobQueue,
-        generateChapterJob,
-        {chapterId: chapter.id, deadline: generationDeadline.toISOString()},
-        transaction,
-      );
-    }
-  });
-}
-
-function needsTitlePage(
-  {chapterRows, results}: BookRows,
-  pillId: PillId,
-): boolean {
-  const chapter = chapterRows.find(row => row.pillId === pillId);
-  return chapter
-    ? chapter.wordCount === null && hasNewerResult(chapter, results)
-    : results.some(result => result.pillId === pillId);
 }
 
 /**
@@ -96,23 +35,29 @@ export async function getBook(
   const {access, user} = userContext;
   let rows = await getBookRows(database, user.id);
 
-  const outdatedPillIds = PILL_IDS.filter(pillId =>
-    needsTitlePage(rows, pillId),
-  );
-  if (outdatedPillIds.length > 0) {
-    await storeTitlePages(database, userContext, outdatedPillIds);
-    rows = await getBookRows(database, user.id);
+  const newPillIds = listPillsWithoutChapter(rows);
+  if (newPillIds.length > 0) {
+    await addChapters(dependencies, userContext, newPillIds);
+    // This request or a parallel one has added a chapter, so the recursion ends.
+    return getBook(dependencies, userContext);
   }
 
-  const unstartedChapters = rows.chapterRows.filter(
-    row =>
-      row.wordCount === null &&
-      row.generationDeadline === null &&
-      isChapterReadable(access, row.pillId),
-  );
-  if (unstartedChapters.length > 0) {
-    for (const chapter of unstartedChapters) {
-      await startChapter(dependencies, userContext, chapter);
+  for (const chapter of rows.chapterRows.filter(
+    row => row.wordCount === null,
+  )) {
+    const isOutdated = hasNewerResult(chapter, rows.results);
+    const canStart =
+      chapter.generationDeadline === null &&
+      isChapterReadable(access, chapter.pillId);
+    if (!isOutdated && !canStart) {
+      continue;
+    }
+    const input = await loadChapterInput(database, userContext, chapter.pillId);
+    if (isOutdated) {
+      await updateTitlePage(database, chapter.id, input);
+    }
+    if (canStart) {
+      await startChapter(dependencies, userContext, chapter, input);
     }
     rows = await getBookRows(database, user.id);
   }
@@ -138,9 +83,9 @@ export async function rewriteChapter(
 ): Promise<void> {
   const {database} = dependencies;
   const chapter = await getReadableChapter(database, userContext, chapterId);
-  const {results} = await getSetProgress(database, chapter.userId);
-  if (hasNewerResult(chapter, results)) {
-    await startChapter(dependencies, userContext, chapter);
+  const input = await loadChapterInput(database, userContext, chapter.pillId);
+  if (hasNewerResult(chapter, input.results)) {
+    await startChapter(dependencies, userContext, chapter, input);
   }
 }
 
@@ -149,27 +94,26 @@ export async function retryChapter(
   userContext: UserContext,
   chapterId: string,
 ): Promise<void> {
-  const chapter = await getReadableChapter(
-    dependencies.database,
-    userContext,
-    chapterId,
-  );
+  const {database} = dependencies;
+  const chapter = await getReadableChapter(database, userContext, chapterId);
   if (chapter.generationDeadline) {
-    await startChapter(dependencies, userContext, chapter);
+    const input = await loadChapterInput(database, userContext, chapter.pillId);
+    await startChapter(dependencies, userContext, chapter, input);
   }
 }
 
 export async function createTemplateChapter(
-  dependencies: Dependencies,
+  {clock, database}: Dependencies,
   userContext: UserContext,
   chapterId: string,
 ): Promise<void> {
-  const chapter = await getReadableChapter(
-    dependencies.database,
-    userContext,
-    chapterId,
-  );
+  const chapter = await getReadableChapter(database, userContext, chapterId);
   if (chapter.generationDeadline) {
-    await storeTemplateChapter(dependencies, userContext, chapter);
+    const input = await loadChapterInput(database, userContext, chapter.pillId);
+    await storeChapterText(
+      database,
+      chapter,
+      buildTemplateChapter(input, clock),
+    );
   }
 }

@@ -1,5 +1,5 @@
 import type {AudioText, AudioTextResolver} from '../audio/audio-text.ts';
-import {findAccessibleGuide} from './queries.ts';
+import {getAttemptWithGuide} from './queries.ts';
 import type {StoredGuide} from './tables.ts';
 
 export function getGuideAudioText(guide: StoredGuide): AudioText {
@@ -23,6 +23,6 @@ export const resolveGuideAudioTexts: AudioTextResolver = async (
   userContext,
   guideId,
 ) => {
-  const guide = await findAccessibleGuide(database, userContext, guideId);
+  const {guide} = await getAttemptWithGuide(database, userContext, guideId);
   return guide?.content ? [getGuideAudioText(guide.content)] : [];
 };

@@ -10,16 +10,28 @@ import {
   type Database,
   type QueryExecutor,
 } from '../../db/database.ts';
+import {createPlaceholders} from '../../db/placeholders.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
 import {createAttemptNotFoundError} from '../attempts/queries.ts';
-import {attempts} from '../attempts/tables.ts';
+import {attempts, type AttemptRow} from '../attempts/tables.ts';
 import {requireUnlockedPill} from '../entitlements/access.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {guides, type GuideRow, type StoredGuide} from './tables.ts';
 
+const {id, pillId, setIndex, setRevision, answers} = attempts;
+const attemptColumns = {id, pillId, setIndex, setRevision, answers};
+
+export interface AttemptWithGuide extends Pick<
+  AttemptRow,
+  keyof typeof attemptColumns
+> {
+  /** Null when the guide has not been started. */
+  guide: GuideRow | null;
+}
+
 const selectGuide = definePreparedQuery(database =>
   database
-    .select({pillId: attempts.pillId, guide: guides})
+    .select({...attemptColumns, guide: guides})
     .from(attempts)
     .leftJoin(guides, eq(guides.attemptId, attempts.id))
     .where(
@@ -31,15 +43,12 @@ const selectGuide = definePreparedQuery(database =>
     .prepare('select_guide'),
 );
 
-/**
- * Returns null when the guide has not been started. Throws for another user's
- * attempt and for a locked pill.
- */
-export async function findAccessibleGuide(
+/** Throws for another user's attempt and for a locked pill. */
+export async function getAttemptWithGuide(
   database: Database,
   {access, user}: UserContext,
   attemptId: string,
-): Promise<GuideRow | null> {
+): Promise<AttemptWithGuide> {
   const [row] = await selectGuide(database).execute({
     attemptId,
     userId: user.id,
@@ -48,7 +57,7 @@ export async function findAccessibleGuide(
     throw createAttemptNotFoundError(attemptId);
   }
   requireUnlockedPill(access, row.pillId);
-  return row.guide;
+  return row;
 }
 
 export function buildGuide(
@@ -62,18 +71,24 @@ export function buildGuide(
   return {...text, strengthEvidence, source};
 }
 
-/** Does nothing when the attempt already has a written guide. */
+const upsertGuide = definePreparedQuery(database =>
+  database
+    .insert(guides)
+    .values(createPlaceholders(guides, ['attemptId', 'content']))
+    .onConflictDoUpdate({
+      target: guides.attemptId,
+      set: {content: sql`excluded.content`, generationDeadline: null},
+      setWhere: isNull(guides.content),
+    })
+    .prepare('upsert_guide'),
+);
+
+/** Returns false, and stores nothing, when the attempt already has a written guide. */
 export async function storeGuide(
   executor: QueryExecutor,
   attemptId: string,
   content: StoredGuide,
-): Promise<void> {
-  await executor
-    .insert(guides)
-    .values({attemptId, content})
-    .onConflictDoUpdate({
-      target: guides.attemptId,
-      set: {content, generationDeadline: null},
-      setWhere: isNull(guides.content),
-    });
+): Promise<boolean> {
+  const {rowCount} = await upsertGuide(executor).execute({attemptId, content});
+  return rowCount === 1;
 }

@@ -9,12 +9,17 @@ import {
 } from '../../generation/generation-jobs.ts';
 import {enqueueJob} from '../../jobs/job-queue.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
-import {createAttemptNotFoundError, getAttempt} from '../attempts/queries.ts';
+import {createAttemptNotFoundError} from '../attempts/queries.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getGuideAudioText} from './audio-text.ts';
 import {generateGuideJob} from './jobs.ts';
-import {buildGuide, findAccessibleGuide, storeGuide} from './queries.ts';
+import {
+  buildGuide,
+  getAttemptWithGuide,
+  storeGuide,
+  type AttemptWithGuide,
+} from './queries.ts';
 import type {GuideResult} from './schemas.ts';
 import {guides, type GuideRow} from './tables.ts';
 
@@ -42,7 +47,7 @@ async function getStartedGuide(
   userContext: UserContext,
   attemptId: string,
 ): Promise<GuideRow> {
-  const guide = await findAccessibleGuide(database, userContext, attemptId);
+  const {guide} = await getAttemptWithGuide(database, userContext, attemptId);
   if (!guide) {
     throw createAttemptNotFoundError(attemptId);
   }
@@ -52,31 +57,30 @@ async function getStartedGuide(
 async function storeTemplateGuide(
   database: Database,
   userContext: UserContext,
-  attemptId: string,
+  attempt: AttemptWithGuide,
 ): Promise<GuideRow> {
-  const {catalog, user} = userContext;
-  const attempt = await getAttempt(database, user.id, attemptId);
+  const {catalog} = userContext;
   const playedSet = getPlayedSet(catalog, attempt);
   const text = composeGuide(catalog.templates, attempt.pillId, playedSet);
-  await storeGuide(
-    database,
-    attemptId,
-    buildGuide(playedSet, text, 'template'),
-  );
-  return getStartedGuide(database, userContext, attemptId);
+  const content = buildGuide(playedSet, text, 'template');
+  const isStored = await storeGuide(database, attempt.id, content);
+  return isStored
+    ? {attemptId: attempt.id, content, generationDeadline: null}
+    : getStartedGuide(database, userContext, attempt.id);
 }
 
 /** Starts a guide that is missing or has failed. Parallel calls enqueue one job. */
 async function startGuide(
   dependencies: Dependencies,
   userContext: UserContext,
-  attemptId: string,
+  attempt: AttemptWithGuide,
 ): Promise<GuideRow> {
   const {clock, database, jobQueue} = dependencies;
   const generationDeadline = getJobDeadline(dependencies, userContext.user);
   if (!generationDeadline) {
-    return storeTemplateGuide(database, userContext, attemptId);
+    return storeTemplateGuide(database, userContext, attempt);
   }
+  const attemptId = attempt.id;
   await database.transaction(async transaction => {
     const {rowCount} = await transaction
       .insert(guides)
@@ -107,12 +111,9 @@ export async function getOrStartGuide(
   userContext: UserContext,
   attemptId: string,
 ): Promise<GuideRow> {
-  const guide = await findAccessibleGuide(
-    dependencies.database,
-    userContext,
-    attemptId,
-  );
-  return guide ?? startGuide(dependencies, userContext, attemptId);
+  const {database} = dependencies;
+  const attempt = await getAttemptWithGuide(database, userContext, attemptId);
+  return attempt.guide ?? startGuide(dependencies, userContext, attempt);
 }
 
 export async function retryGuide(
@@ -120,14 +121,11 @@ export async function retryGuide(
   userContext: UserContext,
   attemptId: string,
 ): Promise<GuideRow> {
-  const guide = await findAccessibleGuide(
-    dependencies.database,
-    userContext,
-    attemptId,
-  );
-  return guide?.content
-    ? guide
-    : startGuide(dependencies, userContext, attemptId);
+  const {database} = dependencies;
+  const attempt = await getAttemptWithGuide(database, userContext, attemptId);
+  return attempt.guide?.content
+    ? attempt.guide
+    : startGuide(dependencies, userContext, attempt);
 }
 
 export async function createTemplateGuide(
@@ -135,8 +133,8 @@ export async function createTemplateGuide(
   userContext: UserContext,
   attemptId: string,
 ): Promise<GuideRow> {
-  const guide = await findAccessibleGuide(database, userContext, attemptId);
-  return guide?.content
-    ? guide
-    : storeTemplateGuide(database, userContext, attemptId);
+  const attempt = await getAttemptWithGuide(database, userContext, attemptId);
+  return attempt.guide?.content
+    ? attempt.guide
+    : storeTemplateGuide(database, userContext, attempt);
 }

@@ -16,7 +16,6 @@ interface DailyRows {
 }
 
 // One statement, because a round trip costs more than these index scans.
-// Ranges have both bounds: with one, PostgreSQL plans the statement on every execution.
 const SELECT_HOME_ROWS = `
   select
     to_json(array(

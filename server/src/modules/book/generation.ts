@@ -1,0 +1,99 @@
+import {and, isNull, lte, or} from 'drizzle-orm';
+import type {Clock} from '../../clock.ts';
+import type {PillId} from '../../content/index.ts';
+import type {Dependencies} from '../../dependencies.ts';
+import {getJobDeadline} from '../../generation/generation-jobs.ts';
+import {enqueueJob} from '../../jobs/job-queue.ts';
+import {canUseLanguageService} from '../users/consent.ts';
+import type {UserContext} from '../users/user-context.ts';
+import {isChapterReadable} from './access.ts';
+import {
+  compareCompletion,
+  loadChapterInput,
+  type ChapterInput,
+} from './chapter-input.ts';
+import {
+  appendChapter,
+  awaitsRevision,
+  getNextRevision,
+  storeChapterText,
+  type ChapterVersion,
+  type WrittenChapter,
+} from './chapters.ts';
+import {generateChapterJob} from './jobs.ts';
+import {chapters} from './tables.ts';
+
+export function buildTemplateChapter(
+  {outline, templateText}: ChapterInput,
+  clock: Clock,
+): WrittenChapter {
+  return {
+    outline,
+    text: templateText,
+    source: 'template',
+    generatedAt: clock.getCurrentTime(),
+  };
+}
+
+/**
+ * Appends a chapter for each of `pillIds`, in order of completion, and stops at
+ * a conflict with a parallel request. A readable template is stored at once.
+ */
+export async function addChapters(
+  {clock, database, languageService}: Dependencies,
+  userContext: UserContext,
+  pillIds: PillId[],
+): Promise<void> {
+  const {access, user} = userContext;
+  const inputs = await Promise.all(
+    pillIds.map(pillId => loadChapterInput(database, userContext, pillId)),
+  );
+  for (const input of inputs.sort(compareCompletion)) {
+    const writtenChapter =
+      isChapterReadable(access, input.pillId) &&
+      !canUseLanguageService(user, languageService)
+        ? buildTemplateChapter(input, clock)
+        : null;
+    if (!(await appendChapter(database, user.id, input, writtenChapter))) {
+      return;
+    }
+  }
+}
+
+/** Parallel calls enqueue one job, and a pending chapter gets none. */
+export async function startChapter(
+  dependencies: Dependencies,
+  userContext: UserContext,
+  chapter: ChapterVersion,
+  input: ChapterInput,
+): Promise<void> {
+  const {clock, database, jobQueue} = dependencies;
+  const generationDeadline = getJobDeadline(dependencies, userContext.user);
+  if (!generationDeadline) {
+    return storeChapterText(
+      database,
+      chapter,
+      buildTemplateChapter(input, clock),
+    );
+  }
+  const isNotPending = or(
+    isNull(chapters.generationDeadline),
+    lte(chapters.generationDeadline, clock.getCurrentTime()),
+  );
+  await database.transaction(async transaction => {
+    const {rowCount} = await transaction
+      .update(chapters)
+      .set({generationDeadline})
+      .where(
+        and(awaitsRevision(chapter.id, getNextRevision(chapter)), isNotPending),
+      );
+    if (rowCount === 1) {
+      await enqueueJob(
+        jobQueue,
+        generateChapterJob,
+        {chapterId: chapter.id, deadline: generationDeadline.toISOString()},
+        transaction,
+      );
+    }
+  });
+}
