@@ -8,10 +8,10 @@ const {id, date, quotaIndex, content, done} = capsules;
 const rowColumns = {id, date, quotaIndex, content, done};
 const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
 
-/** Yields `CapsuleRow`s, as a subquery. $1 is the user id, $2 the date and $3 its Monday. */
+/** Yields `CapsuleRow`s, as a subquery. $1 is the user id and $3 the week's Monday. */
 export const SELECT_WEEK_CAPSULES = `
   select id, date, quota_index as "quotaIndex", content, done
-  from capsules where user_id = $1 and date between $3 and $2`;
+  from capsules where user_id = $1 and date between $3 and $3::date + 6`;
 
 export const selectCapsulePage = definePreparedQuery(database =>
   database
