@@ -52,6 +52,17 @@ it('rejects a language service without a provider name', () => {
   );
 });
 
+it('rejects a LANGUAGE_SERVICE_URL that contains credentials', () => {
+  const variables = {
+    ...REQUIRED_VARIABLES,
+    LANGUAGE_SERVICE_URL: 'https://user:secret@example.com/v1',
+  };
+
+  expect(() => parseEnv(envSchema, variables)).toThrow(
+    'LANGUAGE_SERVICE_URL: Expected no credentials; use LANGUAGE_SERVICE_API_KEY',
+  );
+});
+
 it('rejects a MAIL_FROM without an address', () => {
   expect(() => createSmtpMailer(REQUIRED_VARIABLES.SMTP_URL, 'Octavo')).toThrow(
     'MAIL_FROM',

@@ -9,6 +9,8 @@ describe('createBlockedTermFinder', () => {
     ["you shouldn't", 'You shouldn’t go.'],
     ['therapist', 'A therapist’s sofa.'],
     ['self-harm', 'Self harm'],
+    ['you should', 'Perhaps you *should* rest.'],
+    ['medication', 'Medi\u00ADcation'],
   ])('finds %j in %j', (term, text) => {
     expect(createBlockedTermFinder([term])(text)).toBe(term);
   });

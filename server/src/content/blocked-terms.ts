@@ -1,11 +1,13 @@
 /**
  * Separates words and punctuation marks with single spaces. Punctuation is
  * kept so that a phrase does not match across a sentence or clause boundary.
+ * Markdown emphasis and invisible characters are removed.
  */
 function tokenizeText(text: string): string {
   const tokens = text
     .normalize('NFKC')
     .toLowerCase()
+    .replace(/[*_\p{Format}]/gu, '')
     .replace(/[‘’]/g, "'")
     .replace(/[-‐]/g, ' ')
     .match(/[\p{L}\p{N}]+|\S/gu);

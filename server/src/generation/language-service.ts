@@ -16,7 +16,14 @@ export interface LanguageService {
 }
 
 export const languageServiceEnvSchema = z.object({
-  LANGUAGE_SERVICE_URL: z.url({protocol: /^https?$/}).optional(),
+  LANGUAGE_SERVICE_URL: z
+    .url({protocol: /^https?$/})
+    // fetch rejects such a URL, with an error that quotes it.
+    .refine(
+      url => !/^https?:\/\/[^/?#]*@/i.test(url),
+      'Expected no credentials; use LANGUAGE_SERVICE_API_KEY',
+    )
+    .optional(),
   LANGUAGE_SERVICE_MODEL: z.string().optional(),
   LANGUAGE_SERVICE_API_KEY: z.string().optional(),
   LANGUAGE_SERVICE_PROVIDER_NAME: z.string().optional(),

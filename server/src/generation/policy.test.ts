@@ -199,3 +199,12 @@ it.each([
     ]);
   },
 );
+
+it('logs a failed call as a warning', async () => {
+  const player = await createConsentingUser();
+  player.writer.handler = refuseRequest;
+
+  await playQuiz(player);
+
+  expect(player.logs).toMatchObject([{level: 40, outcome: 'refused'}]);
+});

@@ -76,7 +76,7 @@ async function writeContent<Kind extends ContentKind>(
     const startTime = performance.now();
     const logCall = (outcome: string, detail?: string): void => {
       const durationMs = Math.round(performance.now() - startTime);
-      logger.info(
+      logger[outcome === 'written' ? 'info' : 'warn'](
         {kind: input.kind, durationMs, outcome, detail},
         'Language service call',
       );
