@@ -2,9 +2,21 @@ import {z} from '@hono/zod-openapi';
 import moment from 'moment-timezone';
 import {timestampSchema} from '../../http/contract.ts';
 
+const UTC_OFFSET_PATTERN = /^(?:GMT)?([+-])(\d\d):?\d\d$/;
+
+/**
+ * A phone without a named time zone reports its offset. IANA has a zone for
+ * each whole hour, named with the opposite sign.
+ */
+function convertUtcOffset(timezone: string): string {
+  const [, sign, hours] = UTC_OFFSET_PATTERN.exec(timezone) ?? [];
+  return sign ? `Etc/GMT${sign === '+' ? '-' : '+'}${Number(hours)}` : timezone;
+}
+
 export const timezoneSchema = z
   .string()
   .max(64)
+  .overwrite(convertUtcOffset)
   .refine(name => moment.tz.zone(name) !== null, 'Expected an IANA time zone')
   .openapi({example: 'Europe/London'});
 

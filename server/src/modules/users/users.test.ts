@@ -40,6 +40,19 @@ describe('PATCH /me', () => {
   });
 
   it.each([
+    ['GMT+02:00', 'Etc/GMT-2'],
+    ['GMT-0800', 'Etc/GMT+8'],
+    ['+05:30', 'Etc/GMT-5'],
+    ['+00:00', 'Etc/GMT-0'],
+  ])('reads the UTC offset %s as %s', async (timezone, expected) => {
+    const {client} = await createSignedInUser();
+
+    const {body} = await client.patch('/me', {timezone});
+
+    expect(body.timezone).toBe(expected);
+  });
+
+  it.each([
     [{reminderTime: '24:00'}, 'reminderTime: Expected HH:mm'],
     [{timezone: 'Mars/Olympus'}, 'timezone: Expected an IANA time zone'],
     [{timezone: 'constructor'}, 'timezone: Expected an IANA time zone'],
