@@ -1,5 +1,7 @@
 import {isNull, lte, sql, type Column, type SQL} from 'drizzle-orm';
+import type {Transaction} from '../db/database.ts';
 import type {Dependencies} from '../dependencies.ts';
+import {enqueueJob, type JobDefinition} from '../jobs/job-queue.ts';
 import {canUseLanguageService} from '../modules/users/consent.ts';
 import type {UserRow} from '../modules/users/tables.ts';
 import type {GenerationStatus} from './schemas.ts';
@@ -19,6 +21,26 @@ export function getJobDeadline(
   return canUseLanguageService(user, languageService)
     ? new Date(clock.getCurrentTime().getTime() + languageService.timeoutMs)
     : null;
+}
+
+/**
+ * Enqueues the job only if `storeDeadline` writes a row, in one transaction,
+ * so that parallel or repeated requests start one generation.
+ */
+export async function enqueueGeneration<Data extends {deadline: string}>(
+  {database, jobQueue}: Dependencies,
+  definition: JobDefinition<Data>,
+  data: Data,
+  storeDeadline: (
+    transaction: Transaction,
+  ) => Promise<{rowCount: number | null}>,
+): Promise<void> {
+  await database.transaction(async transaction => {
+    const {rowCount} = await storeDeadline(transaction);
+    if (rowCount === 1) {
+      await enqueueJob(jobQueue, definition, data, transaction);
+    }
+  });
 }
 
 /** The status is derived, so content whose job was lost still fails at its deadline. */

@@ -11,12 +11,12 @@ import {
 import {definePreparedQuery} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {
+  enqueueGeneration,
   getGenerationStatus,
   getJobDeadline,
   hasGenerationFailed,
 } from '../../generation/generation-jobs.ts';
 import {ApiError} from '../../http/errors.ts';
-import {enqueueJob} from '../../jobs/job-queue.ts';
 import {coversPill, isFreeSet} from '../entitlements/access.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {buildCard, getPlayedSet, storeCard} from './cards.ts';
@@ -109,7 +109,7 @@ export async function submitAttempt(
   attemptId: string,
   submission: AttemptSubmission,
 ): Promise<AttemptSummary> {
-  const {clock, database, jobQueue} = dependencies;
+  const {clock, database} = dependencies;
   const {catalog, user} = userContext;
   const playedSet = validateSubmission(userContext, submission);
   const now = clock.getCurrentTime();
@@ -126,20 +126,13 @@ export async function submitAttempt(
   };
 
   if (generationDeadline) {
-    await database.transaction(async transaction => {
-      const {rowCount} = await transaction
-        .insert(attempts)
-        .values(values)
-        .onConflictDoNothing();
-      if (rowCount === 1) {
-        await enqueueJob(
-          jobQueue,
-          generateCardJob,
-          {attemptId, deadline: generationDeadline.toISOString()},
-          transaction,
-        );
-      }
-    });
+    await enqueueGeneration(
+      dependencies,
+      generateCardJob,
+      {attemptId, deadline: generationDeadline.toISOString()},
+      transaction =>
+        transaction.insert(attempts).values(values).onConflictDoNothing(),
+    );
   } else {
     const attempt = {
       ...values,
@@ -179,7 +172,7 @@ export async function retryAttempt(
   userContext: UserContext,
   attemptId: string,
 ): Promise<AttemptSummary> {
-  const {clock, database, jobQueue} = dependencies;
+  const {clock, database} = dependencies;
   const {user} = userContext;
   const generationDeadline = getJobDeadline(dependencies, user);
   if (!generationDeadline) {
@@ -190,25 +183,21 @@ export async function retryAttempt(
     attempts.generationDeadline,
     clock.getCurrentTime(),
   );
-  await database.transaction(async transaction => {
-    const {rowCount} = await transaction
-      .update(attempts)
-      .set({generationDeadline})
-      .where(
-        and(
-          eq(attempts.id, attemptId),
-          eq(attempts.userId, user.id),
-          hasFailed,
+  await enqueueGeneration(
+    dependencies,
+    generateCardJob,
+    {attemptId, deadline: generationDeadline.toISOString()},
+    transaction =>
+      transaction
+        .update(attempts)
+        .set({generationDeadline})
+        .where(
+          and(
+            eq(attempts.id, attemptId),
+            eq(attempts.userId, user.id),
+            hasFailed,
+          ),
         ),
-      );
-    if (rowCount === 1) {
-      await enqueueJob(
-        jobQueue,
-        generateCardJob,
-        {attemptId, deadline: generationDeadline.toISOString()},
-        transaction,
-      );
-    }
-  });
+  );
   return getAttempt(database, user.id, attemptId);
 }

@@ -2,8 +2,10 @@ import {and, isNull, lte, or} from 'drizzle-orm';
 import type {Clock} from '../../clock.ts';
 import type {PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {getJobDeadline} from '../../generation/generation-jobs.ts';
-import {enqueueJob} from '../../jobs/job-queue.ts';
+import {
+  enqueueGeneration,
+  getJobDeadline,
+} from '../../generation/generation-jobs.ts';
 import {canUseLanguageService} from '../users/consent.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
@@ -67,7 +69,7 @@ export async function startChapter(
   chapter: ChapterVersion,
   input: ChapterInput,
 ): Promise<void> {
-  const {clock, database, jobQueue} = dependencies;
+  const {clock, database} = dependencies;
   const generationDeadline = getJobDeadline(dependencies, userContext.user);
   if (!generationDeadline) {
     return storeChapterText(
@@ -80,20 +82,19 @@ export async function startChapter(
     isNull(chapters.generationDeadline),
     lte(chapters.generationDeadline, clock.getCurrentTime()),
   );
-  await database.transaction(async transaction => {
-    const {rowCount} = await transaction
-      .update(chapters)
-      .set({generationDeadline})
-      .where(
-        and(awaitsRevision(chapter.id, getNextRevision(chapter)), isNotPending),
-      );
-    if (rowCount === 1) {
-      await enqueueJob(
-        jobQueue,
-        generateChapterJob,
-        {chapterId: chapter.id, deadline: generationDeadline.toISOString()},
-        transaction,
-      );
-    }
-  });
+  await enqueueGeneration(
+    dependencies,
+    generateChapterJob,
+    {chapterId: chapter.id, deadline: generationDeadline.toISOString()},
+    transaction =>
+      transaction
+        .update(chapters)
+        .set({generationDeadline})
+        .where(
+          and(
+            awaitsRevision(chapter.id, getNextRevision(chapter)),
+            isNotPending,
+          ),
+        ),
+  );
 }

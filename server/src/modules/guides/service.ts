@@ -3,11 +3,11 @@ import {composeGuide} from '../../content/index.ts';
 import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {
+  enqueueGeneration,
   getGenerationStatus,
   getJobDeadline,
   hasGenerationFailed,
 } from '../../generation/generation-jobs.ts';
-import {enqueueJob} from '../../jobs/job-queue.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
 import {createAttemptNotFoundError} from '../attempts/queries.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
@@ -75,34 +75,30 @@ async function startGuide(
   userContext: UserContext,
   attempt: AttemptWithGuide,
 ): Promise<GuideRow> {
-  const {clock, database, jobQueue} = dependencies;
+  const {clock, database} = dependencies;
   const generationDeadline = getJobDeadline(dependencies, userContext.user);
   if (!generationDeadline) {
     return storeTemplateGuide(database, userContext, attempt);
   }
   const attemptId = attempt.id;
-  await database.transaction(async transaction => {
-    const {rowCount} = await transaction
-      .insert(guides)
-      .values({attemptId, generationDeadline})
-      .onConflictDoUpdate({
-        target: guides.attemptId,
-        set: {generationDeadline},
-        setWhere: hasGenerationFailed(
-          guides.content,
-          guides.generationDeadline,
-          clock.getCurrentTime(),
-        ),
-      });
-    if (rowCount === 1) {
-      await enqueueJob(
-        jobQueue,
-        generateGuideJob,
-        {attemptId, deadline: generationDeadline.toISOString()},
-        transaction,
-      );
-    }
-  });
+  await enqueueGeneration(
+    dependencies,
+    generateGuideJob,
+    {attemptId, deadline: generationDeadline.toISOString()},
+    transaction =>
+      transaction
+        .insert(guides)
+        .values({attemptId, generationDeadline})
+        .onConflictDoUpdate({
+          target: guides.attemptId,
+          set: {generationDeadline},
+          setWhere: hasGenerationFailed(
+            guides.content,
+            guides.generationDeadline,
+            clock.getCurrentTime(),
+          ),
+        }),
+  );
   return getStartedGuide(database, userContext, attemptId);
 }
 
