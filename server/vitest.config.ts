@@ -7,6 +7,8 @@ export default defineConfig({
     setupFiles: 'test/support/setup.ts',
     // Each worker loads the server's modules once, instead of once per file.
     isolate: false,
+    // Each worker opens up to 28 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: 3,
     restoreMocks: true,
     unstubEnvs: true,
     testTimeout: 90_000,

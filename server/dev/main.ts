@@ -4,7 +4,10 @@ import {z} from 'zod';
 import {createApp} from '../src/app.ts';
 import {seedDatabase} from '../src/catalog/seed-database.ts';
 import {SEED_DIRECTORY} from '../src/content/index.ts';
-import {createDependencies} from '../src/create-dependencies.ts';
+import {
+  createDependencies,
+  openDatabaseClients,
+} from '../src/create-dependencies.ts';
 import {envSchema, parseEnv} from '../src/env.ts';
 import {
   createLanguageService,
@@ -64,8 +67,9 @@ await runEntryPoint(async () => {
   });
 
   const clock = new AdjustableClock();
-  const dependencies = await createDependencies({
-    databaseUrl,
+  const logger = createLogger(env.LOG_LEVEL);
+  const dependencies = createDependencies({
+    ...(await openDatabaseClients(databaseUrl, logger)),
     authSecret: 'development-only-secret',
     trustedProxyCount: 0,
     rateLimits: {
@@ -74,7 +78,7 @@ await runEntryPoint(async () => {
       verificationsPerIp: PER_IP_LIMIT,
     },
     clock,
-    logger: createLogger(env.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(smtpServer.url, 'Octavo <hello@example.com>'),
     languageService: createLanguageService(env),
     audioWriter: await createAudioWriter(),

@@ -1,3 +1,4 @@
+import type {Logger} from 'pino';
 import {createCatalogCache} from './catalog/catalog-cache.ts';
 import {createDatabase} from './db/database.ts';
 import type {Dependencies} from './dependencies.ts';
@@ -7,40 +8,49 @@ import {createAudioStore} from './modules/audio/audio-store.ts';
 import {jobDefinitions} from './modules/index.ts';
 import type {AudioWriter} from './speech/audio-writer.ts';
 
-type DatabaseBackedKey =
-  'database' | 'catalogCache' | 'jobQueue' | 'rateLimiters' | 'audioStore';
+export type DatabaseClients = Pick<
+  Dependencies,
+  'database' | 'catalogCache' | 'jobQueue'
+>;
 
 export interface DependencyOptions extends Omit<
   Dependencies,
-  DatabaseBackedKey
+  'rateLimiters' | 'audioStore'
 > {
-  databaseUrl: string;
   audioWriter: AudioWriter;
   rateLimits: RateLimits;
 }
 
-/** Adds the dependencies that every entry point builds on its database. */
-export async function createDependencies({
-  databaseUrl,
-  audioWriter,
-  rateLimits,
-  ...services
-}: DependencyOptions): Promise<Dependencies> {
-  const database = createDatabase(databaseUrl, services.logger);
+export async function openDatabaseClients(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<DatabaseClients> {
+  const database = createDatabase(databaseUrl, logger);
   return {
-    ...services,
     database,
     catalogCache: createCatalogCache(database),
-    jobQueue: await startJobQueue(databaseUrl, services.logger, jobDefinitions),
-    rateLimiters: createRateLimiters(database, rateLimits),
-    audioStore: createAudioStore(database, services.clock, audioWriter),
+    jobQueue: await startJobQueue(databaseUrl, logger, jobDefinitions),
   };
 }
 
-export async function closeDependencies({
+export async function closeDatabaseClients({
   database,
   jobQueue,
-}: Dependencies): Promise<void> {
+}: DatabaseClients): Promise<void> {
   await jobQueue.stop();
   await database.$client.end();
+}
+
+/** Adds the dependencies that every entry point builds on its database. */
+export function createDependencies({
+  audioWriter,
+  rateLimits,
+  ...services
+}: DependencyOptions): Dependencies {
+  const {clock, database} = services;
+  return {
+    ...services,
+    rateLimiters: createRateLimiters(database, rateLimits),
+    audioStore: createAudioStore(database, clock, audioWriter),
+  };
 }

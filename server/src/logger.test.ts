@@ -36,6 +36,18 @@ async function addCheck(
   });
 }
 
+it('logs a failed request under the requestId of its response', async () => {
+  const server = await createFullServer();
+  const {client} = await server.signInUser();
+  await addCheck(server, 'users', 'false');
+
+  const {body} = await client.patch('/me', {timezone: 'Asia/Tokyo'});
+
+  expect(server.logs).toMatchObject([
+    {requestId: body.requestId, route: 'PATCH /me', status: 500},
+  ]);
+});
+
 it('logs nothing private while every feature is used', async () => {
   const server = await createFullServer();
 

@@ -1,7 +1,10 @@
 import {createApp} from './app.ts';
 import {checkSeed} from './catalog/seed-database.ts';
 import {systemClock} from './clock.ts';
-import {createDependencies} from './create-dependencies.ts';
+import {
+  createDependencies,
+  openDatabaseClients,
+} from './create-dependencies.ts';
 import {checkMigrations} from './db/migrate.ts';
 import {envSchema, parseEnv} from './env.ts';
 import {createLanguageService} from './generation/language-service.ts';
@@ -20,13 +23,14 @@ await runEntryPoint(async () => {
   const env = parseEnv(envSchema, process.env);
   await checkMigrations(env.DATABASE_URL);
 
-  const dependencies = await createDependencies({
-    databaseUrl: env.DATABASE_URL,
+  const logger = createLogger(env.LOG_LEVEL);
+  const dependencies = createDependencies({
+    ...(await openDatabaseClients(env.DATABASE_URL, logger)),
     authSecret: env.AUTH_SECRET,
     trustedProxyCount: env.TRUSTED_PROXY_COUNT,
     rateLimits: DEFAULT_RATE_LIMITS,
     clock: systemClock,
-    logger: createLogger(env.LOG_LEVEL),
+    logger,
     mailer: createSmtpMailer(env.SMTP_URL, env.MAIL_FROM),
     languageService: createLanguageService(env),
     audioWriter: await createFliteAudioWriter(),

@@ -1,4 +1,4 @@
-import {closeDependencies} from './create-dependencies.ts';
+import {closeDatabaseClients} from './create-dependencies.ts';
 import type {Dependencies} from './dependencies.ts';
 import {startHttpServer, type HttpServerOptions} from './http/http-server.ts';
 import {startWorkers} from './jobs/workers.ts';
@@ -17,7 +17,7 @@ export async function runServer(
   const workers = await startWorkers(dependencies, jobDefinitions);
   registerShutdown(async () => {
     await Promise.all([httpServer.close(), workers.stop()]);
-    await closeDependencies(dependencies);
+    await closeDatabaseClients(dependencies);
   });
   return httpServer.port;
 }

@@ -11,12 +11,12 @@ import {
   submitQuiz,
 } from './support/index.ts';
 import {startTcpProxy} from './support/tcp-proxy.ts';
-import {getTestDatabase} from './support/test-database.ts';
+import {connectThroughProxy} from './support/database-proxy.ts';
 
 async function createServerWithDatabaseProxy() {
-  const proxy = await startTcpProxy((await getTestDatabase()).url);
+  const {clients, proxy} = await connectThroughProxy();
   const server = await createSignedInUser({
-    databaseUrl: proxy.url,
+    ...clients,
     aiConsent: true,
     languageService: createTestLanguageService(new FakeContentWriter()),
   });

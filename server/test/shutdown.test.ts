@@ -11,7 +11,6 @@ async function startServerWithDelayedWriter() {
   });
   onTestFinished(() => languageService.close());
   const player = await createConsentingUser();
-  player.clock.setTime(new Date().toISOString());
   const {origin, stop} = await startServerProcess({
     env: {
       LANGUAGE_SERVICE_URL: languageService.url,
@@ -19,6 +18,8 @@ async function startServerWithDelayedWriter() {
       LANGUAGE_SERVICE_PROVIDER_NAME: 'Test Provider',
     },
   });
+  // The process compares a job's deadline with the system time.
+  player.clock.setTime(new Date().toISOString());
 
   async function terminateDuringCall() {
     await expect.poll(() => pendingResponses).toHaveLength(1);

@@ -1,15 +1,15 @@
 import pg from 'pg';
 import {StartupError} from '../startup.ts';
-import {CONNECTION_TIMEOUT_MS} from './database.ts';
+import {POOL_OPTIONS} from './pool-options.ts';
 
-/** Runs `callback` on a connection of its own, outside the pool. */
+/** Runs `callback` on a connection of its own, outside the pool and without a query timeout. */
 export async function runWithConnection<Result>(
   databaseUrl: string,
   callback: (client: pg.Client) => Promise<Result>,
 ): Promise<Result> {
   const client = new pg.Client({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    connectionTimeoutMillis: POOL_OPTIONS.connectionTimeoutMillis,
   });
   await client.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(

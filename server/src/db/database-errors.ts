@@ -4,10 +4,10 @@ const CONNECTION_ERROR_CODE =
   /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|ENETUNREACH|0800|53|57P)/;
 // node-postgres gives these errors no code.
 const CONNECTION_ERROR_MESSAGE =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 const FOREIGN_KEY_VIOLATION_CODE = '23503';
 
-/** Reports whether the error or one of its causes is a lost or refused connection. */
+/** Reports whether the error or one of its causes is a lost, refused or unresponsive connection. */
 export function isConnectionError(error: unknown): boolean {
   if (!(error instanceof Error)) {
     return false;

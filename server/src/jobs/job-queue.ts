@@ -1,7 +1,8 @@
 import {sql} from 'drizzle-orm';
 import {fromDrizzle, PgBoss, type Queue} from 'pg-boss';
 import type {Logger} from 'pino';
-import {CONNECTION_TIMEOUT_MS, type Transaction} from '../db/database.ts';
+import type {Transaction} from '../db/database.ts';
+import {POOL_OPTIONS} from '../db/pool-options.ts';
 import type {Dependencies} from '../dependencies.ts';
 
 /** A job without a heartbeat for this long is given to another worker. */
@@ -15,6 +16,8 @@ export interface JobDefinition<Data extends object = object> {
   pollingIntervalMs?: number;
   /** A cron expression, in UTC, that also enqueues the job. */
   cron?: string;
+  /** Within a queue, a higher priority runs first. The default is 0. */
+  priority?: number;
   retryOptions?: Pick<
     Queue,
     'retryLimit' | 'retryDelay' | 'retryBackoff' | 'retryDelayMax'
@@ -29,8 +32,8 @@ export async function startJobQueue(
   definitions: JobDefinition[],
 ): Promise<PgBoss> {
   const jobQueue = new PgBoss({
+    ...POOL_OPTIONS,
     connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     max: 4,
     superviseIntervalSeconds: 2,
     monitorIntervalSeconds: 2,
@@ -55,6 +58,7 @@ export async function enqueueJob<Data extends object>(
 ): Promise<void> {
   await jobQueue.send(definition.name, data, {
     ...definition.retryOptions,
+    priority: definition.priority ?? 0,
     db: transaction && fromDrizzle(transaction, sql),
   });
 }

@@ -30,6 +30,10 @@ export async function startTcpProxy(targetUrl: string) {
       server.close();
       sockets.forEach(socket => socket.destroy());
     },
+    /** Keeps open connections open but forwards nothing from their clients. */
+    pause() {
+      sockets.forEach(socket => socket.unpipe());
+    },
     async restart() {
       await once(server.listen(proxyPort, '127.0.0.1'), 'listening');
     },

@@ -1,46 +1,59 @@
 import {inject} from 'vitest';
-import {runWithConnection} from '../../src/db/connection.ts';
+import {
+  closeDatabaseClients,
+  openDatabaseClients,
+} from '../../src/create-dependencies.ts';
+import {createLogger} from '../../src/logger.ts';
 import {createTemporaryDatabase} from './database-server.ts';
 
 const SEED_TABLES = ['seeds', 'set_revisions', 'illustrations'];
 
-let testDatabase: ReturnType<typeof createTemporaryDatabase> | undefined;
+let testDatabase: ReturnType<typeof createTestDatabase> | undefined;
+
+async function createTestDatabase() {
+  const {url, drop} = await createTemporaryDatabase(
+    inject('templateDatabaseName'),
+  );
+  const clients = await openDatabaseClients(url, createLogger('error'));
+  return {url, drop, clients};
+}
 
 /** Returns this test file's database. Each test finds it empty except for the seed. */
 export function getTestDatabase() {
-  testDatabase ??= createTemporaryDatabase(inject('templateDatabaseName'));
+  testDatabase ??= createTestDatabase();
   return testDatabase;
 }
 
-/** For a test file that edits the seed: the next server starts from the fixture again. */
-export async function deleteSeed() {
-  const {url} = await getTestDatabase();
-  await runWithConnection(url, client =>
-    client.query(buildDeleteStatements(SEED_TABLES)),
+async function clearTables(tables: string[]) {
+  const {database} = (await getTestDatabase()).clients;
+  await database.$client.query(
+    tables.map(table => `delete from ${table};`).join(''),
   );
 }
 
-function buildDeleteStatements(tables: string[]) {
-  return tables.map(table => `delete from ${table};`).join('');
+/** For a test file that edits the seed: the next server starts from the fixture again. */
+export function deleteSeed() {
+  return clearTables(SEED_TABLES);
 }
 
 export async function clearTestDatabase() {
   if (!testDatabase) {
     return;
   }
-  await runWithConnection((await testDatabase).url, async client => {
-    const {rows} = await client.query(
-      "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
-      [SEED_TABLES],
-    );
-    await client.query(
-      buildDeleteStatements(['pgboss.job', ...rows.map(row => row.tablename)]),
-    );
-  });
+  const {database} = (await testDatabase).clients;
+  const {rows} = await database.$client.query(
+    "select tablename from pg_tables where schemaname = 'public' and tablename <> all($1)",
+    [SEED_TABLES],
+  );
+  await clearTables(['pgboss.job', ...rows.map(row => row.tablename)]);
 }
 
 export async function dropTestDatabase() {
-  const database = testDatabase;
+  const pendingDatabase = testDatabase;
   testDatabase = undefined;
-  await (await database)?.drop();
+  if (pendingDatabase) {
+    const {clients, drop} = await pendingDatabase;
+    await closeDatabaseClients(clients);
+    await drop();
+  }
 }

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {onTestFinished} from 'vitest';
 import {
   setEntitlement,
   type EntitlementSetting,
@@ -9,7 +8,6 @@ import {createApp} from '../../src/app.ts';
 import {storeSeed} from '../../src/catalog/store-seed.ts';
 import {seeds} from '../../src/catalog/tables.ts';
 import {
-  closeDependencies,
   createDependencies,
   type DependencyOptions,
 } from '../../src/create-dependencies.ts';
@@ -50,7 +48,7 @@ export function createTestLanguageService(
   };
 }
 
-/** Starts an app for the current test. Servers of one test share a database. */
+/** Starts an app for the current test. The servers of a test file share its database and connections. */
 export async function createTestServer({
   clock = new TestClock(),
   ...overrides
@@ -58,8 +56,8 @@ export async function createTestServer({
   const mailer = new FakeMailer();
   const audioWriter = new FakeAudioWriter();
   const logs: Record<string, unknown>[] = [];
-  const dependencies = await createDependencies({
-    databaseUrl: (await getTestDatabase()).url,
+  const dependencies = createDependencies({
+    ...(await getTestDatabase()).clients,
     authSecret: 'test-secret',
     trustedProxyCount: 0,
     rateLimits: DEFAULT_RATE_LIMITS,
@@ -71,7 +69,6 @@ export async function createTestServer({
     receiptVerifiers: fakeReceiptVerifiers,
     ...overrides,
   });
-  onTestFinished(() => closeDependencies(dependencies));
 
   const {database, jobQueue} = dependencies;
   if ((await database.$count(seeds)) === 0) {

@@ -1,7 +1,8 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {and, eq, sql} from 'drizzle-orm';
 import pLimit from 'p-limit';
 import type {Clock} from '../../clock.ts';
-import type {Database} from '../../db/database.ts';
+import type {Database, Transaction} from '../../db/database.ts';
 import {ApiError} from '../../http/errors.ts';
 import type {AudioWriter} from '../../speech/audio-writer.ts';
 import {lockUser} from '../users/user-context.ts';
@@ -12,10 +13,22 @@ import {audioClips} from './tables.ts';
 const MAX_ACTIVE_SYNTHESIS_COUNT = 2;
 const MAX_PENDING_CLIP_COUNT = 16;
 const RETRY_DELAY_SECONDS = 10;
+const LOCK_POLLING_INTERVAL_MS = 100;
 
 export interface AudioStore {
   /** Returns the user's MP3 clip of `text`, synthesising it on first use. */
   getClip(userId: string, text: AudioText): Promise<Buffer>;
+}
+
+/** The end of the transaction, or a crash, releases the lock. */
+async function tryLockText(
+  transaction: Transaction,
+  textHash: string,
+): Promise<boolean> {
+  const {rowCount} = await transaction.execute(
+    sql`select where pg_try_advisory_xact_lock(hashtextextended(${textHash}, 0))`,
+  );
+  return rowCount === 1;
 }
 
 export function createAudioStore(
@@ -46,10 +59,11 @@ export function createAudioStore(
     text: AudioText,
   ): Promise<Buffer> {
     return database.transaction(async transaction => {
-      // Other processes wait here, then find the clip. A crash releases the lock.
-      await transaction.execute(
-        sql`select pg_advisory_xact_lock(hashtextextended(${textHash}, 0))`,
-      );
+      // Other processes wait here, then find the clip. They poll, because a
+      // synthesis can outlast the query timeout.
+      while (!(await tryLockText(transaction, textHash))) {
+        await sleep(LOCK_POLLING_INTERVAL_MS);
+      }
       // Template texts recur across users. Each user gets a copy that is deleted with them.
       const [existingClip] = await transaction
         .select({data: audioClips.data})
@@ -59,7 +73,7 @@ export function createAudioStore(
       const data = existingClip?.data ?? (await audioWriter.write(text));
 
       if (!(await lockUser(transaction, userId))) {
-        throw new ApiError('unauthorized', 'The user was deleted.');
+        throw new ApiError('unauthorized', 'The user has been deleted.');
       }
       await transaction
         .insert(audioClips)

@@ -123,6 +123,20 @@ describe('reconcilePurchasesJob', () => {
     expect(await listEntitlements(client)).toEqual(['book:revoked']);
   });
 
+  it('does not delay the job of a later purchase', async () => {
+    const {googlePlay, client, user, dependencies, setEntitlement} =
+      await createPurchaseServer();
+    await setEntitlement({kind: 'pill', pillId: 'love'});
+    await reconcilePurchasesJob.run(dependencies, {});
+
+    const receipt = googlePlay.setProduct({accountId: user.id});
+    await postReceipt(client, 'googlePlay', receipt);
+
+    expect(await dependencies.jobQueue.fetch('sync-purchase')).toMatchObject([
+      {data: {storeToken: 'token-1'}},
+    ]);
+  });
+
   it('keeps an entitlement that the store no longer lists', async () => {
     const {client, dependencies, setEntitlement, runJobs} =
       await createPurchaseServer();

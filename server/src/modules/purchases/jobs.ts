@@ -63,8 +63,10 @@ export const reconcilePurchasesJob: JobDefinition = {
           gt(entitlements.expiresAt, earliestExpiry),
         ),
       );
+    // Renewals, refunds and acknowledgements must not wait behind these jobs.
+    const lowPriorityJob = {...syncPurchaseJob, priority: -1};
     for (const {store, storeToken, environment, kind} of rows) {
-      await enqueueJob(jobQueue, syncPurchaseJob, {
+      await enqueueJob(jobQueue, lowPriorityJob, {
         store,
         storeToken,
         environment,

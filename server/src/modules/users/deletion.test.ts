@@ -6,25 +6,10 @@ import {
   type FullAccount,
 } from '../../../test/support/full-account.ts';
 import {createSignedInUser, submitQuiz} from '../../../test/support/index.ts';
-import type {Database} from '../../db/database.ts';
+import {findTablesContaining} from '../../../test/support/table-search.ts';
 import {jobDefinitions} from '../index.ts';
 import {deleteUsersJob} from './jobs.ts';
 import {users} from './tables.ts';
-
-/** Searches every column of every table in every schema except PostgreSQL's own. */
-async function findTablesContaining(database: Database, values: string[]) {
-  const {rows} = await database.$client.query(
-    `with user_tables as materialized (
-       select format('%I.%I', schemaname, tablename) as name from pg_tables
-       where schemaname not in ('pg_catalog', 'information_schema')
-     )
-     select name from user_tables
-     where query_to_xml('table ' || name, false, false, '')::text ilike any($1)
-     order by name`,
-    [values.map(value => `%${value}%`)],
-  );
-  return rows.map(row => row.name);
-}
 
 describe('DELETE /me', () => {
   it('ends every session at once', async () => {
