@@ -12,10 +12,8 @@ import {stringify} from 'yaml';
 import type {SeedContent} from '../src/content/index.ts';
 import {createFixtureContent} from './fixture-content.ts';
 
-/** Writes `content` as a seed directory that is removed after the current test. */
-export function writeFixtureSeed(
-  content: SeedContent = createFixtureContent(),
-) {
+/** Creates an empty directory that is removed after the current test. */
+export function createSeedDirectory() {
   const directory = mkdtempSync(path.join(tmpdir(), 'octavo-seed-'));
   onTestFinished(() => rmSync(directory, {recursive: true}));
 
@@ -28,6 +26,21 @@ export function writeFixtureSeed(
     writeFile(file, stringify(document, {lineWidth: 0}));
   }
 
+  return {
+    directory,
+    writeFile,
+    writeYaml,
+    editFile: (file: string, edit: (source: string) => string | Buffer) =>
+      writeFile(file, edit(readFileSync(path.join(directory, file), 'utf8'))),
+    removeFile: (file: string) => rmSync(path.join(directory, file)),
+  };
+}
+
+export function writeFixtureSeed(
+  content: SeedContent = createFixtureContent(),
+) {
+  const seed = createSeedDirectory();
+  const {writeFile, writeYaml} = seed;
   const {pills, templates, blockedTerms} = content;
   writeYaml('pills.yaml', {
     pills: pills.map(({sets, illustrations, ...definition}) => definition),
@@ -48,11 +61,5 @@ export function writeFixtureSeed(
       writeYaml(`templates/${kind}/${group}.yaml`, {entries});
     }
   }
-
-  return {
-    directory,
-    editFile: (file: string, edit: (source: string) => string | Buffer) =>
-      writeFile(file, edit(readFileSync(path.join(directory, file), 'utf8'))),
-    removeFile: (file: string) => rmSync(path.join(directory, file)),
-  };
+  return seed;
 }
