@@ -1,4 +1,4 @@
-import {useCallback, useMemo, type FC} from 'react';
+import {useCallback, useDeferredValue, useMemo, type FC} from 'react';
 import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
@@ -67,6 +67,8 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
   const currentPage = findPage(pages, location);
   // A title page and the first page after it do not depend on the measurement.
   const isPageKnown = !isInitializing || location.position <= 1;
+  const isFirstRender = useDeferredValue(false, true);
+  const shouldMeasure = !isFirstRender || !isPageKnown;
   const hasButtons = ['status', 'end'].includes(currentPage.content.kind);
 
   const renderPage = useCallback(
@@ -83,12 +85,14 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
 
   return (
     <>
-      <ParagraphMeasurer
-        key={JSON.stringify(typography)}
-        paragraphs={paragraphsToMeasure}
-        typography={typography}
-        onMeasure={addLineCounts}
-      />
+      {shouldMeasure && (
+        <ParagraphMeasurer
+          key={JSON.stringify(typography)}
+          paragraphs={paragraphsToMeasure}
+          typography={typography}
+          onMeasure={addLineCounts}
+        />
+      )}
       {isPageKnown && (
         <PageCurl
           // A new layout renumbers the pages, which must not animate as page turns.
