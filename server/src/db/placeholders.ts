@@ -21,7 +21,7 @@ export function createPlaceholders<
   TargetTable extends Table,
   Name extends keyof TargetTable['$inferInsert'] & string,
 >(table: TargetTable, names: readonly Name[]): Record<Name, SQL> {
-  const columns = getTableColumns(table);
+  const columns: Record<string, Column> = getTableColumns(table);
   return Object.fromEntries(
     names.map(name => [name, createPlaceholder(name, columns[name]!)]),
   ) as Record<Name, SQL>;

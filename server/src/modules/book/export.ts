@@ -1,10 +1,19 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getBookRows} from './queries.ts';
 import type {ExportedBook} from './schemas.ts';
 import {serializeBook} from './serialization.ts';
 import {chapters} from './tables.ts';
+
+const selectBodies = definePreparedQuery(database =>
+  database
+    .select({id: chapters.id, body: chapters.body})
+    .from(chapters)
+    .where(eq(chapters.userId, sql.placeholder('userId')))
+    .prepare('select_chapter_bodies'),
+);
 
 /** Returns the book with each readable body, and starts no generation. */
 export async function exportBook(
@@ -17,10 +26,7 @@ export async function exportBook(
     userContext,
     clock.getCurrentTime(),
   );
-  const rows = await database
-    .select()
-    .from(chapters)
-    .where(eq(chapters.userId, userId));
+  const rows = await selectBodies(database).execute({userId});
   const bodiesById = new Map(rows.map(({id, body}) => [id, body]));
   return {
     ...book,

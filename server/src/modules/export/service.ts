@@ -1,6 +1,6 @@
-import {eq} from 'drizzle-orm';
+import {eq, sql} from 'drizzle-orm';
 import {rankTraits, resolveAnswers} from '../../content/index.ts';
-import type {Database} from '../../db/database.ts';
+import {definePreparedQuery, type Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
 import {explainScene} from '../attempts/explanation.ts';
@@ -19,16 +19,21 @@ import {serializeUser} from '../users/service.ts';
 import type {UserContext} from '../users/user-context.ts';
 import type {UserExport} from './schemas.ts';
 
+const selectAttempts = definePreparedQuery(database =>
+  database
+    .select({attempt: attempts, guide: guides})
+    .from(attempts)
+    .leftJoin(guides, eq(guides.attemptId, attempts.id))
+    .where(eq(attempts.userId, sql.placeholder('userId')))
+    .orderBy(attempts.submittedAt, attempts.sequenceNumber)
+    .prepare('select_exported_attempts'),
+);
+
 async function exportAttempts(
   {clock, database}: Dependencies,
   {access, catalog, user}: UserContext,
 ): Promise<UserExport['attempts']> {
-  const rows = await database
-    .select({attempt: attempts, guide: guides})
-    .from(attempts)
-    .leftJoin(guides, eq(guides.attemptId, attempts.id))
-    .where(eq(attempts.userId, user.id))
-    .orderBy(attempts.submittedAt, attempts.sequenceNumber);
+  const rows = await selectAttempts(database).execute({userId: user.id});
   return rows.map(({attempt, guide}) => {
     const answers = resolveAnswers(getPlayedSet(catalog, attempt));
     return {
@@ -44,27 +49,37 @@ async function exportAttempts(
   });
 }
 
+const selectCapsules = definePreparedQuery(database =>
+  database
+    .select()
+    .from(capsules)
+    .where(eq(capsules.userId, sql.placeholder('userId')))
+    .orderBy(capsules.date)
+    .prepare('select_exported_capsules'),
+);
+
 async function exportCapsules(
   database: Database,
   userId: string,
 ): Promise<UserExport['capsules']> {
-  const rows = await database
-    .select()
-    .from(capsules)
-    .where(eq(capsules.userId, userId))
-    .orderBy(capsules.date);
+  const rows = await selectCapsules(database).execute({userId});
   return rows.map(serializeCapsule);
 }
+
+const selectRainbowDays = definePreparedQuery(database =>
+  database
+    .select()
+    .from(rainbowDays)
+    .where(eq(rainbowDays.userId, sql.placeholder('userId')))
+    .orderBy(rainbowDays.date)
+    .prepare('select_exported_rainbow_days'),
+);
 
 async function exportRainbowParts(
   database: Database,
   {access, user}: UserContext,
 ): Promise<UserExport['rainbowParts']> {
-  const rows = await database
-    .select()
-    .from(rainbowDays)
-    .where(eq(rainbowDays.userId, user.id))
-    .orderBy(rainbowDays.date);
+  const rows = await selectRainbowDays(database).execute({userId: user.id});
   return rows.flatMap(row =>
     getReadableSlots(row, access.current.isPaid).map(slot => ({
       date: row.date,
@@ -77,17 +92,26 @@ async function exportRainbowParts(
   );
 }
 
+const selectReports = definePreparedQuery(database =>
+  database
+    .select({
+      contentKind: reports.contentKind,
+      contentId: reports.contentId,
+      reason: reports.reason,
+      createdAt: reports.createdAt,
+    })
+    .from(reports)
+    .where(eq(reports.userId, sql.placeholder('userId')))
+    .orderBy(reports.createdAt)
+    .prepare('select_exported_reports'),
+);
+
 /** Omits each report's copy of the content, because that text can be locked. */
 async function exportReports(
   database: Database,
   userId: string,
 ): Promise<UserExport['reports']> {
-  const {contentKind, contentId, reason, createdAt} = reports;
-  const rows = await database
-    .select({contentKind, contentId, reason, createdAt})
-    .from(reports)
-    .where(eq(reports.userId, userId))
-    .orderBy(createdAt);
+  const rows = await selectReports(database).execute({userId});
   return rows.map(row => ({...row, createdAt: row.createdAt.toISOString()}));
 }
 

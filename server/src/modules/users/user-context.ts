@@ -1,11 +1,8 @@
-import {and, eq, isNull, sql, type SQLWrapper} from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import {and, eq, isNull, sql} from 'drizzle-orm';
 import {latestSeedVersion} from '../../catalog/catalog-cache.ts';
 import type {Catalog} from '../../catalog/catalog.ts';
-import {
-  definePreparedQuery,
-  type QueryExecutor,
-  type Transaction,
-} from '../../db/database.ts';
+import {definePreparedQuery, type Transaction} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {sessions} from '../auth/tables.ts';
 import {getAccess, type HeldEntitlement} from '../entitlements/access.ts';
@@ -27,55 +24,44 @@ interface UserContextRow {
   seedVersion: number | null;
 }
 
-interface UserContextQuery {
-  execute(values: Record<string, string>): Promise<UserContextRow[]>;
-}
-
-function prepareUserContextQuery(
-  database: QueryExecutor,
-  name: string,
-  userId: SQLWrapper,
-): UserContextQuery {
-  const {kind, pillId, expiresAt, state, productId, store, environment} =
-    entitlements;
-  return database
-    .select({
-      user: users,
-      entitlement: {
-        kind,
-        pillId,
-        expiresAt,
-        state,
-        productId,
-        store,
-        environment,
-      },
-      seedVersion: latestSeedVersion,
-    })
-    .from(users)
-    .leftJoin(entitlements, eq(entitlements.userId, users.id))
-    .where(and(eq(users.id, userId), isNull(users.deleteRequestedAt)))
-    .prepare(name);
-}
+const {kind, pillId, expiresAt, state, productId, store, environment} =
+  entitlements;
+const contextColumns = {
+  user: users,
+  entitlement: {kind, pillId, expiresAt, state, productId, store, environment},
+  seedVersion: latestSeedVersion,
+};
+const isActive = isNull(users.deleteRequestedAt);
 
 const selectByUserId = definePreparedQuery(database =>
-  prepareUserContextQuery(
-    database,
-    'select_user_context_by_id',
-    sql.placeholder('userId'),
-  ),
+  database
+    .select(contextColumns)
+    .from(users)
+    .leftJoin(entitlements, eq(entitlements.userId, users.id))
+    .where(and(eq(users.id, sql.placeholder('userId')), isActive))
+    .prepare('select_user_context_by_id'),
 );
 
-const selectByTokenHash = definePreparedQuery(database =>
-  prepareUserContextQuery(
-    database,
-    'select_user_context_by_token_hash',
-    database
-      .select({userId: sessions.userId})
-      .from(sessions)
-      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
-  ),
-);
+/** Requests that arrive in one turn of the event loop share a query. Nothing is cached. */
+const getSessionLoader = definePreparedQuery(database => {
+  const hasRequestedToken = sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`;
+  const query = database
+    .select({...contextColumns, tokenHash: sessions.tokenHash})
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(entitlements, eq(entitlements.userId, users.id))
+    .where(and(hasRequestedToken, isActive))
+    .prepare('select_user_contexts_by_token_hashes');
+  return new DataLoader<string, UserContextRow[]>(
+    async tokenHashes => {
+      const rows = await query.execute({tokenHashes});
+      return tokenHashes.map(hash =>
+        rows.filter(row => row.tokenHash === hash),
+      );
+    },
+    {cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate},
+  );
+});
 
 async function buildUserContext(
   {catalogCache, clock}: Dependencies,
@@ -111,7 +97,7 @@ export async function findUserContextByTokenHash(
 ): Promise<UserContext | null> {
   return buildUserContext(
     dependencies,
-    await selectByTokenHash(dependencies.database).execute({tokenHash}),
+    await getSessionLoader(dependencies.database).load(tokenHash),
   );
 }
 
@@ -126,7 +112,7 @@ export async function lockUser(
   const [user] = await transaction
     .select()
     .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deleteRequestedAt)))
+    .where(and(eq(users.id, userId), isActive))
     .for('no key update');
   return user ?? null;
 }
