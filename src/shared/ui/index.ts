@@ -1,6 +1,5 @@
 export {ArchFrame} from './art/ArchFrame';
 export {Logo} from './art/Logo';
-export {SpotIllustration} from './art/SpotIllustration';
 export {SvgPicture} from './art/SvgPicture';
 export {BottomSheet} from './BottomSheet';
 export {Button} from './Button';

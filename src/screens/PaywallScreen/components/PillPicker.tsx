@@ -4,7 +4,7 @@ import {View} from 'react-native';
 
 import {PillEmblem} from '../../../entities/pill';
 import type {PillId} from '../../../shared/api';
-import {ScalePressable, Text} from '../../../shared/ui';
+import {ScalePressable, Text, useIsCompactWindow} from '../../../shared/ui';
 import {usePaywallStyles} from '../styles';
 
 interface PillPickerProps {
@@ -24,6 +24,7 @@ export const PillPicker: FC<PillPickerProps> = ({
 }) => {
   const {t} = useTranslation();
   const styles = usePaywallStyles();
+  const isCompact = useIsCompactWindow();
 
   return (
     <View
@@ -43,7 +44,9 @@ export const PillPicker: FC<PillPickerProps> = ({
             pillId === selectedPillId && styles.selectedPillChoice,
           ]}>
           <PillEmblem pillId={pillId} size={32} />
-          <Text variant="small">{t(`pill.titles.${pillId}`)}</Text>
+          <Text variant="small" style={isCompact && styles.compactPillLabel}>
+            {t(`pill.titles.${pillId}`)}
+          </Text>
         </ScalePressable>
       ))}
     </View>
