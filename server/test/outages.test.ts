@@ -1,5 +1,6 @@
 import {describe, expect, it, onTestFinished} from 'vitest';
 import {startSmtpServer} from '../dev/smtp-server.ts';
+import {checkMigrations} from '../src/db/migrate.ts';
 import {startWorkers} from '../src/jobs/workers.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {jobDefinitions} from '../src/modules/index.ts';
@@ -80,6 +81,15 @@ describe('a PostgreSQL restart', () => {
       .poll(() => client.get(`/attempts/${attempt.id}`))
       .toMatchObject({body: {status: 'generated'}});
   });
+});
+
+it('names DATABASE_URL when PostgreSQL is down at start-up', async () => {
+  const {proxy} = await connectThroughProxy();
+  proxy.stop();
+
+  await expect(checkMigrations(proxy.url)).rejects.toThrow(
+    'Start the database server, or set DATABASE_URL',
+  );
 });
 
 describe('an SMTP outage', () => {

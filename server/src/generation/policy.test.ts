@@ -9,6 +9,7 @@ import {
   createConsentingUser,
   createSignedInUser,
   createTestLanguageService,
+  createTestServer,
   submitQuiz,
 } from '../../test/support/index.ts';
 import {attempts} from '../modules/attempts/tables.ts';
@@ -55,6 +56,19 @@ describe('consent', () => {
     expect((await client.get(`/attempts/${attempt.id}`)).body.card.source).toBe(
       'template',
     );
+  });
+
+  it('makes no call to a provider that replaced the confirmed one', async () => {
+    const {client, writer} = await createConsentingUser();
+    await submitQuiz(client);
+    const {runJobs} = await createTestServer({
+      languageService: createTestLanguageService(writer, {
+        providerName: 'Other Provider',
+      }),
+    });
+
+    expect(await runJobs()).toBe(1);
+    expect(writer.inputs).toEqual([]);
   });
 
   it('does not regenerate after an opt-out during the first call', async () => {

@@ -54,10 +54,9 @@ async function createBadInputs(operation: Operation, validInput: RequestInput) {
   );
 }
 
-it(
-  'gives no 5xx and no leak for bad input on any route',
-  {timeout: 120_000},
-  async () => {
+it.each(OPERATIONS)(
+  'gives no 5xx and no leak for bad input to $operationId',
+  async operation => {
     const server = await createFullServer();
     const account = await createFullAccount(server);
     const {user: otherUser} = await createFullAccount(server);
@@ -65,25 +64,20 @@ it(
       `${otherUser.id}|${otherUser.email}|Failed query|node_modules|\\.ts:\\d`,
     );
 
-    async function sendInput(operation: Operation, input: RequestInput) {
+    async function sendInput(input: RequestInput) {
       // Each DELETE operation ends its session.
       const {client} =
         operation.method === 'DELETE' ? await server.signInUser() : account;
       return sendOperation(client, operation, input);
     }
 
-    for (const operation of OPERATIONS) {
-      const validInput = await createValidInput(server, account, operation);
-      const validResponse = await sendInput(operation, validInput);
-      expect(validResponse.status, operation.operationId).toBeLessThan(300);
+    const validInput = await createValidInput(server, account, operation);
+    expect((await sendInput(validInput)).status).toBeLessThan(300);
 
-      for (const input of await createBadInputs(operation, validInput)) {
-        const {status, text} = await sendInput(operation, input);
-
-        const description = `${operation.operationId} ${JSON.stringify(input)}`;
-        expect(status, description).toBeLessThan(500);
-        expect(text, description).not.toMatch(leakPattern);
-      }
+    for (const input of await createBadInputs(operation, validInput)) {
+      const {status, text} = await sendInput(input);
+      expect(status, JSON.stringify(input)).toBeLessThan(500);
+      expect(text, JSON.stringify(input)).not.toMatch(leakPattern);
     }
   },
 );

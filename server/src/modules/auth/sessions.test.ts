@@ -33,3 +33,22 @@ it('revokes only the current token on sign-out', async () => {
   expect((await client.get('/me')).status).toBe(401);
   expect((await otherPhone.client.get('/me')).status).toBe(200);
 });
+
+it('gives each of several parallel requests the user of its own token', async () => {
+  const {createClient, signInUser} = await createTestServer();
+  const first = await signInUser({email: 'first@example.com'});
+  const second = await signInUser({email: 'second@example.com'});
+  const unknownClient = createClient({token: 'unknown'});
+
+  const responses = await Promise.all([
+    second.client.get('/me'),
+    unknownClient.get('/me'),
+    first.client.get('/me'),
+  ]);
+
+  expect(responses).toMatchObject([
+    {body: {email: 'second@example.com'}},
+    {status: 401},
+    {body: {email: 'first@example.com'}},
+  ]);
+});

@@ -1,5 +1,6 @@
 import {describe, expect, it} from 'vitest';
 import {createTestServer} from '../../../test/support/index.ts';
+import {signInCodeSchema} from './schemas.ts';
 import {sessions, signInCodes} from './tables.ts';
 
 const EMAIL = 'player@example.com';
@@ -128,6 +129,10 @@ describe('POST /auth/verify', () => {
     );
 
     expect(response.status).toBe(200);
+  });
+
+  it('keeps the leading zero of a pasted code', () => {
+    expect(signInCodeSchema.parse('012 345')).toBe('012345');
   });
 
   it('stores only a hash of the token', async () => {
