@@ -83,6 +83,7 @@ export const usePaywallStyles = defineStyles(({colors}) => ({
     borderWidth: 2,
     borderColor: 'transparent',
   },
+  widePillChoice: {minWidth: '50%'},
   compactPillLabel: {fontSize: 12},
   selectedPillChoice: {borderColor: colors.highlight},
   checkout: {gap: spacing.xs},

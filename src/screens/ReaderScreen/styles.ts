@@ -29,6 +29,7 @@ export const useReaderStyles = defineStyles(({colors}) => ({
     paddingBottom: spacing.sm,
   },
   headingTitle: {fontSize: 26, lineHeight: 30},
+  longHeadingTitle: {fontSize: 19, lineHeight: 24},
   column: {overflow: 'hidden'},
   paragraph: {color: colors.text},
   footer: {

@@ -4,7 +4,12 @@ import {View} from 'react-native';
 
 import {PillEmblem} from '../../../entities/pill';
 import type {PillId} from '../../../shared/api';
-import {ScalePressable, Text, useIsCompactWindow} from '../../../shared/ui';
+import {
+  ScalePressable,
+  Text,
+  useIsCompactWindow,
+  useIsTextLarge,
+} from '../../../shared/ui';
 import {usePaywallStyles} from '../styles';
 
 interface PillPickerProps {
@@ -25,6 +30,7 @@ export const PillPicker: FC<PillPickerProps> = ({
   const {t} = useTranslation();
   const styles = usePaywallStyles();
   const isCompact = useIsCompactWindow();
+  const isTextLarge = useIsTextLarge();
 
   return (
     <View
@@ -41,6 +47,7 @@ export const PillPicker: FC<PillPickerProps> = ({
           onPress={() => onSelect(pillId)}
           style={[
             styles.pillChoice,
+            isTextLarge && styles.widePillChoice,
             pillId === selectedPillId && styles.selectedPillChoice,
           ]}>
           <PillEmblem pillId={pillId} size={32} />

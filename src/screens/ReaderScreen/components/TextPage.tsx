@@ -14,6 +14,8 @@ interface TextPageProps {
   layout: PageLayout;
 }
 
+const LARGE_TITLE_MAX_LENGTH = 26;
+
 export const TextPage: FC<TextPageProps> = ({
   page: {section, pageNumber, pageCount},
   content,
@@ -42,7 +44,11 @@ export const TextPage: FC<TextPageProps> = ({
             isCentered
             allowFontScaling={false}
             numberOfLines={2}
-            style={styles.headingTitle}>
+            style={
+              section.title.length <= LARGE_TITLE_MAX_LENGTH
+                ? styles.headingTitle
+                : styles.longHeadingTitle
+            }>
             {section.title}
           </Text>
         </View>
