@@ -31,6 +31,15 @@ function listVisibleWords(page: Page): Promise<string[]> {
     });
 }
 
+/** The title page shows before its chapter is measured; a preloaded page has text only afterwards. */
+function waitForPagination(page: Page): Promise<void> {
+  return page
+    .getByRole('article', {includeHidden: true})
+    .filter({hasText: /\w/})
+    .first()
+    .waitFor({state: 'attached'});
+}
+
 test.beforeEach(async ({account}) => {
   await account.submitAttempt({pillId: 'love'});
   await account.submitAttempt({pillId: 'career'});
@@ -81,6 +90,7 @@ test('ten fast swipes turn ten pages', async ({page, account, signIn}) => {
   await signIn();
   await openBook(page);
   await openChapter(page, 1);
+  await waitForPagination(page);
 
   for (let swipeIndex = 0; swipeIndex < 10; swipeIndex++) {
     await swipeToNextPage(page, 2);
@@ -118,6 +128,7 @@ test('tapping through a chapter shows each word once and unclipped', async ({
   await signIn();
   await openBook(page);
   await openChapter(page, 1);
+  await waitForPagination(page);
   const words: string[] = [];
 
   for (
