@@ -3,6 +3,7 @@ import {screen} from '@testing-library/react-native';
 import {createTestDevice} from '../../test/createTestDevice';
 import {createPillList} from '../../test/fixtures/quiz';
 import {
+  completeQuiz,
   pressButton,
   selectChoice,
   signOut,
@@ -113,4 +114,28 @@ it('recovers from a cached response that crashes a screen', async () => {
   await pressButton('Start again');
 
   expect(await screen.findByText('Your eight pills')).toBeVisible();
+});
+
+it('stores a submission that fits only after its draft is removed', async () => {
+  const device = createTestDevice();
+  await device.launchSignedIn();
+  await device.setOnline(false);
+  const {storage} = device.services;
+  const setItem = storage.setItem.bind(storage);
+  jest.spyOn(storage, 'setItem').mockImplementation(async (key, value) => {
+    const hasDraft = (await storage.getAllKeys()).some(storedKey =>
+      storedKey.includes('/drafts/'),
+    );
+    return key.includes('/queue/') && hasDraft
+      ? Promise.reject(new Error('Disk full'))
+      : setItem(key, value);
+  });
+  await completeQuiz();
+  await screen.findByText('Your answers are saved');
+
+  await device.restart();
+
+  expect(
+    await screen.findByRole('button', {name: /^Love, In progress/}),
+  ).toBeVisible();
 });

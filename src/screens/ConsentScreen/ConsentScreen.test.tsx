@@ -39,7 +39,11 @@ it('sends the choice with the provider that was shown', async () => {
 
   await screen.findByText('Your eight pills');
   expect(device.getRequestBodies('PATCH', '/me')).toEqual([
-    {aiConsent: false, languageServiceProvider: 'Example AI'},
+    {
+      aiConsent: false,
+      aiConsentChosenAt: expect.stringMatching(/^2027-01-09T14:00/),
+      languageServiceProvider: 'Example AI',
+    },
   ]);
 });
 

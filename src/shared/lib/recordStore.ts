@@ -7,7 +7,8 @@ export type RecordCollection = 'queries' | 'drafts' | 'queue' | 'preferences';
 
 /**
  * One user's JSON records on the phone. Each record has its own storage key, so an unreadable
- * record affects no other and is never overwritten by one. Writes run in call order.
+ * record affects no other and is never overwritten by one. Writes run in call order, and a
+ * failed one is repeated with the next, so that it succeeds once a full disk has space again.
  */
 export interface RecordStore {
   /** Omits records that cannot be read or that `schema` rejects. */
@@ -27,6 +28,7 @@ export function createRecordStore(
   onWriteError: () => void,
 ): RecordStore {
   const userPrefix = `users/${userId}/`;
+  const pendingWritesByKey = new Map<string, () => Promise<void>>();
   let lastWrite = Promise.resolve();
   let isClosed = false;
 
@@ -38,9 +40,23 @@ export function createRecordStore(
     return keys.filter(key => key.startsWith(prefix));
   }
 
-  function scheduleWrite(write: () => Promise<void>): void {
+  async function runPendingWrites(): Promise<void> {
+    for (const [storageKey, write] of [...pendingWritesByKey]) {
+      try {
+        await write();
+        if (pendingWritesByKey.get(storageKey) === write) {
+          pendingWritesByKey.delete(storageKey);
+        }
+      } catch {
+        onWriteError();
+      }
+    }
+  }
+
+  function scheduleWrite(storageKey: string, write: () => Promise<void>): void {
     if (!isClosed) {
-      lastWrite = lastWrite.then(write).catch(onWriteError);
+      pendingWritesByKey.set(storageKey, write);
+      lastWrite = lastWrite.then(runPendingWrites);
     }
   }
 
@@ -65,12 +81,14 @@ export function createRecordStore(
       return Object.fromEntries(entries);
     },
     writeRecord(collection, key, value) {
-      scheduleWrite(() =>
-        storage.setItem(getPrefix(collection) + key, JSON.stringify(value)),
+      const storageKey = getPrefix(collection) + key;
+      scheduleWrite(storageKey, () =>
+        storage.setItem(storageKey, JSON.stringify(value)),
       );
     },
     removeRecord(collection, key) {
-      scheduleWrite(() => storage.removeMany([getPrefix(collection) + key]));
+      const storageKey = getPrefix(collection) + key;
+      scheduleWrite(storageKey, () => storage.removeMany([storageKey]));
     },
     async closeAndClear(collection) {
       isClosed = true;

@@ -52,6 +52,9 @@ export const userUpdateSchema = z
       .describe(
         'The provider that the app named when aiConsent was chosen. Defaults to the current one.',
       ),
+    aiConsentChosenAt: timestampSchema.describe(
+      'When aiConsent was chosen. An opt-in does not undo a later opt-out. Defaults to the time of receipt.',
+    ),
     reminderTime: reminderTimeSchema.nullable(),
     timezone: timezoneSchema,
   })

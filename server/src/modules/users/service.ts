@@ -1,5 +1,7 @@
-import {and, eq, isNull} from 'drizzle-orm';
+import {and, eq, isNull, lte, sql} from 'drizzle-orm';
+import type {PgUpdateSetSource} from 'drizzle-orm/pg-core';
 import {changeTimezone} from '../../calendar/local-date.ts';
+import {capTimestamp} from '../../clock.ts';
 import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LanguageService} from '../../generation/language-service.ts';
@@ -40,28 +42,40 @@ export async function findUserByEmail(
   return user;
 }
 
+function getConsentChanges(
+  {clock, languageService}: Dependencies,
+  {aiConsent, aiConsentChosenAt, languageServiceProvider}: UserUpdate,
+): PgUpdateSetSource<typeof users> {
+  const now = clock.getCurrentTime();
+  const chosenAt = capTimestamp(aiConsentChosenAt ?? now.toISOString(), now);
+  const provider = languageService?.providerName ?? null;
+  // A choice that was queued offline does not cover a provider configured since.
+  const wasProviderShown =
+    languageServiceProvider === undefined ||
+    languageServiceProvider === provider;
+  const hasNoLaterOptOut = sql`(${users.aiConsent} or ${lte(users.consentConfirmedAt, chosenAt)})`;
+  return {
+    aiConsent: aiConsent ? hasNoLaterOptOut : false,
+    consentConfirmedAt: sql`greatest(${users.consentConfirmedAt}, ${chosenAt.toISOString()})`,
+    consentProvider: wasProviderShown ? provider : null,
+  };
+}
+
 export async function updateUser(
-  {clock, database, languageService}: Dependencies,
+  dependencies: Dependencies,
   user: UserRow,
-  {languageServiceProvider: shownProvider, ...update}: UserUpdate,
+  update: UserUpdate,
 ): Promise<UserRow> {
-  if (Object.keys(update).length === 0) {
+  const {clock, database} = dependencies;
+  const {aiConsent, reminderTime, timezone} = update;
+  const changes = {
+    ...(aiConsent !== undefined && getConsentChanges(dependencies, update)),
+    ...(reminderTime !== undefined && {reminderTime}),
+    ...(timezone !== undefined &&
+      changeTimezone(user, timezone, clock.getCurrentTime())),
+  };
+  if (Object.keys(changes).length === 0) {
     return user;
-  }
-  const changes: Partial<UserRow> = {...update};
-  if (update.aiConsent !== undefined) {
-    const provider = languageService?.providerName ?? null;
-    // A choice that was queued offline does not cover a provider configured since.
-    const wasProviderShown =
-      shownProvider === undefined || shownProvider === provider;
-    changes.consentConfirmedAt = clock.getCurrentTime();
-    changes.consentProvider = wasProviderShown ? provider : null;
-  }
-  if (update.timezone !== undefined) {
-    Object.assign(
-      changes,
-      changeTimezone(user, update.timezone, clock.getCurrentTime()),
-    );
   }
   const [updatedUser] = await database
     .update(users)

@@ -86,6 +86,38 @@ describe('consent', () => {
     },
   );
 
+  it.each([
+    ['2026-12-01T08:00:00Z', false],
+    ['2026-12-01T10:00:00Z', true],
+  ])(
+    'after an opt-out at 09:00, an opt-in chosen at %s gives aiConsent %s',
+    async (aiConsentChosenAt, expected) => {
+      const {client} = await createSignedInUser();
+      await client.patch('/me', {
+        aiConsent: false,
+        aiConsentChosenAt: '2026-12-01T09:00:00Z',
+      });
+
+      const {body} = await client.patch('/me', {
+        aiConsent: true,
+        aiConsentChosenAt,
+      });
+
+      expect(body.aiConsent).toBe(expected);
+    },
+  );
+
+  it('applies an opt-out that was chosen before the stored opt-in', async () => {
+    const {client} = await createSignedInUser({aiConsent: true});
+
+    const {body} = await client.patch('/me', {
+      aiConsent: false,
+      aiConsentChosenAt: '2026-12-01T09:00:00Z',
+    });
+
+    expect(body.aiConsent).toBe(false);
+  });
+
   it('is not asked again on another phone', async () => {
     const {signInUser, user} = await createSignedInUser({aiConsent: true});
 

@@ -37,10 +37,15 @@ export function useUpdateUser(): (update: UserUpdate) => void {
   );
 }
 
-/** Records consent together with the provider that the player was shown. */
+/** Records consent together with its time and the provider that the player was shown. */
 export function useSetAiConsent(): (aiConsent: boolean) => void {
   const updateUser = useUpdateUser();
   const languageServiceProvider = useUser()?.languageServiceProvider ?? null;
 
-  return aiConsent => updateUser({aiConsent, languageServiceProvider});
+  return aiConsent =>
+    updateUser({
+      aiConsent,
+      aiConsentChosenAt: new Date().toISOString(),
+      languageServiceProvider,
+    });
 }
