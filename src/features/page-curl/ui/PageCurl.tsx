@@ -23,10 +23,15 @@ export const PageCurl: FC<PageCurlProps> = ({
 }) => {
   const {size, pageIds, currentPageId} = turnOptions;
   const {turnState, panGesture, turnPage} = usePageTurns(turnOptions);
-  const preloadedCount = useDeferredValue(PRELOADED_PAGE_COUNT, 0);
   const currentIndex = pageIds.indexOf(currentPageId);
-  const mountedPageIds = pageIds.filter(
-    (_, index) => Math.abs(index - currentIndex) <= preloadedCount,
+  // Deferred, so that mounting a preloaded page delays neither the first frame nor a turn.
+  const settledPageId = useDeferredValue<number | null>(currentPageId, null);
+  const mountedPageIds = pageIds.filter((_, index) =>
+    settledPageId === null
+      ? index === currentIndex
+      : Math.abs(index - currentIndex) <= 1 ||
+        Math.abs(index - pageIds.indexOf(settledPageId)) <=
+          PRELOADED_PAGE_COUNT,
   );
 
   return (

@@ -13,6 +13,9 @@ const zReaderPreferences = z.object({
 
 export type ReaderPreferences = z.infer<typeof zReaderPreferences>;
 
+/** Lets the reader reopen without waiting for storage. */
+const preferencesByStore = new WeakMap<object, ReaderPreferences | null>();
+
 const RECORD_KEY = 'reader';
 const DEFAULT_PREFERENCES: ReaderPreferences = {
   fontSize: 18,
@@ -26,16 +29,23 @@ export function useReaderPreferences(): [
 ] {
   const {records} = useActiveSession();
   const [preferences, setPreferences] = useState<ReaderPreferences | null>(
-    null,
+    preferencesByStore.get(records) ?? null,
   );
 
   useEffect(() => {
+    preferencesByStore.set(records, preferences);
+  }, [records, preferences]);
+
+  useEffect(() => {
+    if (preferences) {
+      return;
+    }
     void records
       .readRecords('preferences', zReaderPreferences)
       .then(values =>
         setPreferences(values[RECORD_KEY] ?? DEFAULT_PREFERENCES),
       );
-  }, [records]);
+  }, [records, preferences]);
 
   const savePreferences = (nextPreferences: ReaderPreferences): void => {
     setPreferences(nextPreferences);
