@@ -9,10 +9,16 @@ const STRONGEST_TRAIT_COUNT = 3;
 
 /** Returns the first item of each list, then the second of each, and so on. */
 function interleaveLists<Item>(lists: readonly Item[][]): Item[] {
-  return lists
-    .flatMap(list => list.map((item, index) => ({item, index})))
-    .sort((a, b) => a.index - b.index)
-    .map(({item}) => item);
+  const items: Item[] = [];
+  const maxLength = Math.max(...lists.map(list => list.length));
+  for (let index = 0; index < maxLength; index++) {
+    for (const list of lists) {
+      if (index < list.length) {
+        items.push(list[index]!);
+      }
+    }
+  }
+  return items;
 }
 
 /**

@@ -7,9 +7,8 @@ import {
 import type {Database} from '../../db/database.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getPlayedSet} from './cards.ts';
-import {findPreviousAttempt, getAttempt} from './queries.ts';
+import {getAttemptWithPrevious, type PreviousAttempt} from './queries.ts';
 import type {AttemptComparison, Explanation} from './schemas.ts';
-import type {AttemptRow} from './tables.ts';
 
 export function explainScene({
   question,
@@ -28,7 +27,7 @@ export function explainScene({
 
 function compareWithPrevious(
   answers: ResolvedAnswer[],
-  previous: AttemptRow | undefined,
+  previous: PreviousAttempt | null,
 ): AttemptComparison | null {
   if (!previous?.card) {
     return null;
@@ -53,14 +52,15 @@ export async function getExplanation(
   {catalog, user}: UserContext,
   attemptId: string,
 ): Promise<Explanation> {
-  const attempt = await getAttempt(database, user.id, attemptId);
+  const {attempt, previous} = await getAttemptWithPrevious(
+    database,
+    user.id,
+    attemptId,
+  );
   const answers = resolveAnswers(getPlayedSet(catalog, attempt));
   return {
     scenes: answers.map(explainScene),
     traitScores: rankTraits(answers),
-    comparison: compareWithPrevious(
-      answers,
-      await findPreviousAttempt(database, attempt),
-    ),
+    comparison: compareWithPrevious(answers, previous),
   };
 }

@@ -20,17 +20,17 @@ describe('GET /attempts', () => {
     ]);
   });
 
-  it('continues after 20 results that share a finish time', async () => {
+  it('continues after 10 results that share a finish time', async () => {
     const {client} = await createSignedInUser();
     const {body: oldestAttempt} = await submitQuiz(client);
-    await Promise.all(Array.from({length: 20}, () => submitQuiz(client)));
+    await Promise.all(Array.from({length: 10}, () => submitQuiz(client)));
 
     const {body: firstPage} = await client.get('/attempts?pillId=love');
     const {body: secondPage} = await client.get(
       `/attempts?pillId=love&cursor=${firstPage.nextCursor}`,
     );
 
-    expect(firstPage.attempts).toHaveLength(20);
+    expect(firstPage.attempts).toHaveLength(10);
     expect(secondPage).toEqual({attempts: [oldestAttempt], nextCursor: null});
   });
 

@@ -7,6 +7,7 @@ import {
   type SQL,
   type SQLWrapper,
 } from 'drizzle-orm';
+import {alias} from 'drizzle-orm/pg-core';
 import {
   definePreparedQuery,
   type Database,
@@ -16,7 +17,7 @@ import {ApiError} from '../../http/errors.ts';
 import type {AttemptQuery} from './schemas.ts';
 import {attempts, type AttemptRow} from './tables.ts';
 
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 10;
 
 const belongsToUser = eq(attempts.userId, sql.placeholder('userId'));
 const belongsToPill = eq(attempts.pillId, sql.placeholder('pillId'));
@@ -106,34 +107,58 @@ export async function listGeneratedAttempts(
   return {rows: rows.slice(0, PAGE_SIZE), nextCursor: cursorRow?.id ?? null};
 }
 
-const selectPreviousAttempt = definePreparedQuery(database =>
-  database
-    .select()
+const selectAttemptWithPrevious = definePreparedQuery(database => {
+  const attempt = alias(attempts, 'attempt');
+  const previous = database
+    .select({
+      id: attempts.id,
+      submittedAt: attempts.submittedAt,
+      answers: attempts.answers,
+      card: attempts.card,
+    })
     .from(attempts)
     .where(
       and(
         belongsToUser,
-        belongsToPill,
-        eq(attempts.setIndex, sql.placeholder('setIndex')),
+        eq(attempts.pillId, attempt.pillId),
+        eq(attempts.setIndex, attempt.setIndex),
         hasCard,
-        isOlderThan(sql.placeholder('id')),
+        isOlderThan(sql.placeholder('attemptId')),
       ),
     )
     .orderBy(...newestFirst)
     .limit(1)
-    .prepare('select_previous_attempt'),
-);
+    .as('previous');
+  return database
+    .select()
+    .from(attempt)
+    .leftJoinLateral(previous, sql`true`)
+    .where(
+      and(
+        eq(attempt.id, sql.placeholder('attemptId')),
+        eq(attempt.userId, sql.placeholder('userId')),
+      ),
+    )
+    .prepare('select_attempt_with_previous');
+});
 
-/** Finds the generated attempt of the same set that was finished before this one. */
-export async function findPreviousAttempt(
+export type PreviousAttempt = Pick<
+  AttemptRow,
+  'id' | 'submittedAt' | 'answers' | 'card'
+>;
+
+/** `previous` is the generated attempt of the same set that was finished before this one. */
+export async function getAttemptWithPrevious(
   database: Database,
-  {id, userId, pillId, setIndex}: AttemptRow,
-): Promise<AttemptRow | undefined> {
-  const [attempt] = await selectPreviousAttempt(database).execute({
-    id,
+  userId: string,
+  attemptId: string,
+): Promise<{attempt: AttemptRow; previous: PreviousAttempt | null}> {
+  const [row] = await selectAttemptWithPrevious(database).execute({
     userId,
-    pillId,
-    setIndex,
+    attemptId,
   });
-  return attempt;
+  if (!row) {
+    throw createAttemptNotFoundError(attemptId);
+  }
+  return row;
 }

@@ -80,7 +80,7 @@ export const listAttemptsRoute = createRoute({
   responses: {
     200: describeJsonResponse(
       attemptPageSchema,
-      'Up to 20 generated attempts, newest first.',
+      'Up to 10 generated attempts, newest first.',
     ),
     ...errorResponses,
   },

@@ -1,6 +1,6 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {Catalog} from '../../catalog/catalog.ts';
-import type {Clock} from '../../clock.ts';
+import {capTimestamp, type Clock} from '../../clock.ts';
 import {
   composeCard,
   InvalidAnswersError,
@@ -97,10 +97,6 @@ function buildTemplateCard(
     'template',
     now,
   );
-}
-
-function capTimestamp(timestamp: string, maximum: Date): Date {
-  return new Date(Math.min(Date.parse(timestamp), maximum.getTime()));
 }
 
 export async function submitAttempt(

@@ -1,4 +1,5 @@
 import {sql} from 'drizzle-orm';
+import {capTimestamp} from '../../clock.ts';
 import {definePreparedQuery} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {UserRow} from '../users/tables.ts';
@@ -43,13 +44,10 @@ export async function saveReadingState(
     await getChapter(database, user.id, state.chapterId);
   }
   // A phone whose clock runs ahead must not win against later reading.
-  const readTimeMs = Math.min(
-    Date.parse(state.readAt),
-    clock.getCurrentTime().getTime(),
-  );
+  const readAt = capTimestamp(state.readAt, clock.getCurrentTime());
   await upsertReadingState(database).execute({
     ...state,
     userId: user.id,
-    readAt: new Date(Math.max(readTimeMs, 0)),
+    readAt: new Date(Math.max(readAt.getTime(), 0)),
   });
 }

@@ -169,14 +169,14 @@ describe('Done', () => {
 });
 
 describe('the history', () => {
-  it('continues after twenty capsules with the oldest', async () => {
+  it('continues after ten capsules with the oldest', async () => {
     const {client, clock} = await createSignedInUser({
       entitlements: [{kind: 'book'}],
     });
     await openCapsules(
       client,
       clock,
-      Array.from({length: 21}, (_, index) => addDays('2027-01-04', index)),
+      Array.from({length: 11}, (_, index) => addDays('2027-01-04', index)),
     );
     const {nextCursor} = (await client.get('/capsules')).body;
 

@@ -2,7 +2,7 @@ import {and, desc, eq, lt, sql} from 'drizzle-orm';
 import {definePreparedQuery} from '../../db/database.ts';
 import {capsules} from './tables.ts';
 
-export const PAGE_SIZE = 20;
+export const PAGE_SIZE = 10;
 
 const {id, date, quotaIndex, content, done} = capsules;
 const rowColumns = {id, date, quotaIndex, content, done};
