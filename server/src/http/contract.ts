@@ -28,4 +28,8 @@ export const errorResponses = {
 
 export const idParamsSchema = z.object({id: z.uuid().toLowerCase()});
 export const timestampSchema = z.iso.datetime();
+export const deviceTimestampSchema = timestampSchema.refine(
+  timestamp => Date.parse(timestamp) >= 0,
+  'Expected a time after 1970',
+);
 export const localDateSchema = z.iso.date();

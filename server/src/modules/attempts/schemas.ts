@@ -1,16 +1,11 @@
 import {z} from '@hono/zod-openapi';
 import {contentSourceSchema} from '../../generation/schemas.ts';
-import {timestampSchema} from '../../http/contract.ts';
+import {deviceTimestampSchema, timestampSchema} from '../../http/contract.ts';
 import {pillIdSchema, setIndexSchema, traitSchema} from '../pills/schemas.ts';
 
 const answerSchema = z
   .object({questionId: z.string().max(200), choiceId: z.string().max(200)})
   .openapi('Answer');
-
-const deviceTimestampSchema = timestampSchema.refine(
-  timestamp => Date.parse(timestamp) >= 0,
-  'Expected a time after 1970',
-);
 
 export const attemptSubmissionSchema = z
   .object({

@@ -1,6 +1,6 @@
 import {z} from '@hono/zod-openapi';
 import moment from 'moment-timezone';
-import {timestampSchema} from '../../http/contract.ts';
+import {deviceTimestampSchema, timestampSchema} from '../../http/contract.ts';
 
 const UTC_OFFSET_PATTERN = /^(?:GMT)?([+-])(\d\d):?\d\d$/;
 
@@ -52,7 +52,7 @@ export const userUpdateSchema = z
       .describe(
         'The provider that the app named when aiConsent was chosen. Defaults to the current one.',
       ),
-    aiConsentChosenAt: timestampSchema.describe(
+    aiConsentChosenAt: deviceTimestampSchema.describe(
       'When aiConsent was chosen. An opt-in does not undo a later opt-out. Defaults to the time of receipt.',
     ),
     reminderTime: reminderTimeSchema.nullable(),
