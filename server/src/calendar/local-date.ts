@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
 const MORNING_START_HOUR = 5;
 
 /** The user columns that decide local dates. Dates are YYYY-MM-DD, so they compare as strings. */
@@ -13,21 +14,42 @@ export interface UserCalendar {
   timezoneEffectiveAt: Date | null;
 }
 
-function parseDate(date: string): moment.Moment {
-  return moment.utc(Date.parse(date));
+function formatDate(time: Date): string {
+  return time.toISOString().slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function addDays(date: string, dayCount: number): string {
-  return parseDate(date).add(dayCount, 'days').format(DATE_FORMAT);
+  return formatDate(new Date(Date.parse(date) + dayCount * DAY_MS));
 }
 
 /** Returns the Monday of the ISO week that contains `date`. */
 export function getWeekStart(date: string): string {
-  return parseDate(date).isoWeekday(1).format(DATE_FORMAT);
+  const daysSinceMonday = (new Date(date).getUTCDay() + 6) % 7;
+  return addDays(date, -daysSinceMonday);
 }
 
 export function getDaysSinceEpoch(date: string): number {
-  return parseDate(date).diff(0, 'days');
+  return Date.parse(date) / DAY_MS;
+}
+
+function getZone(timezone: string): moment.MomentZone {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) {
+    throw new Error(`Unknown time zone "${timezone}"`);
+  }
+  return zone;
+}
+
+/** Returns a Date whose UTC fields are the wall-clock time in `timezone`. */
+function getClockTime(timezone: string, now: Date): Date {
+  const offsetMinutes = getZone(timezone).utcOffset(now.getTime());
+  return new Date(now.getTime() - offsetMinutes * MINUTE_MS);
+}
+
+function getDateStart(timezone: string, date: string): Date {
+  const clockTimeMs = Date.parse(date);
+  const offsetMinutes = getZone(timezone).parse(clockTimeMs);
+  return new Date(clockTimeMs + offsetMinutes * MINUTE_MS);
 }
 
 function isTimezoneChangePending(
@@ -40,7 +62,7 @@ function isTimezoneChangePending(
 /** The date never moves back: after westward travel it waits for the new time zone. */
 export function getLocalDate(calendar: UserCalendar, now: Date): string {
   const {timezone, timezoneChangeDate} = calendar;
-  const clockDate = moment.tz(now, timezone).format(DATE_FORMAT);
+  const clockDate = formatDate(getClockTime(timezone, now));
   if (timezoneChangeDate === null) {
     return clockDate;
   }
@@ -55,8 +77,7 @@ export function getDateEnd(
   {timezone, timezoneEffectiveAt}: UserCalendar,
   date: string,
 ): Date {
-  const nextDateParts = parseDate(date).add(1, 'day').toArray();
-  const midnight = moment.tz(nextDateParts, timezone).toDate();
+  const midnight = getDateStart(timezone, addDays(date, 1));
   return timezoneEffectiveAt !== null && timezoneEffectiveAt > midnight
     ? timezoneEffectiveAt
     : midnight;
@@ -81,9 +102,9 @@ export function changeTimezone(
 /** Returns the previous date between local midnight and 05:00, and otherwise the current date. */
 export function getEveningDate(calendar: UserCalendar, now: Date): string {
   const date = getLocalDate(calendar, now);
-  const clockTime = moment.tz(now, calendar.timezone);
+  const clockTime = getClockTime(calendar.timezone, now);
   const isBeforeMorning =
-    clockTime.hour() < MORNING_START_HOUR &&
-    clockTime.format(DATE_FORMAT) === date;
+    clockTime.getUTCHours() < MORNING_START_HOUR &&
+    formatDate(clockTime) === date;
   return isBeforeMorning ? addDays(date, -1) : date;
 }

@@ -1,5 +1,10 @@
 export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
+  const wordPattern = /\S+/g;
+  let wordCount = 0;
+  while (wordPattern.test(text)) {
+    wordCount++;
+  }
+  return wordCount;
 }
 
 export function splitSentences(text: string): string[] {

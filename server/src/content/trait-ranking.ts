@@ -54,12 +54,11 @@ export function getTopTraits(answers: readonly ResolvedAnswer[]): TopTraits {
 export function rankTraitsAcrossPills(
   topTraitsByPill: readonly TopTraits[],
 ): Trait[] {
-  const getScore = (trait: Trait): number =>
-    topTraitsByPill.reduce(
-      (score, traits) => score + (SCORES_BY_RANK[traits.indexOf(trait)] ?? 0),
-      0,
-    );
-  return [...new Set(topTraitsByPill.flat())].sort(
-    (a, b) => getScore(b) - getScore(a),
-  );
+  const scores = new Map<Trait, number>();
+  for (const traits of topTraitsByPill) {
+    traits.forEach((trait, rank) => {
+      scores.set(trait, (scores.get(trait) ?? 0) + SCORES_BY_RANK[rank]!);
+    });
+  }
+  return [...scores.keys()].sort((a, b) => scores.get(b)! - scores.get(a)!);
 }

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import type {Dependencies} from '../../dependencies.ts';
 import type {UserContext} from '../users/user-context.ts';
 import type {AudioKind} from './schemas.ts';
@@ -17,10 +17,7 @@ export type AudioTextResolver = (
 ) => Promise<AudioText[]>;
 
 export function hashAudioText(text: AudioText): string {
-  return createHash('sha256')
-    .update(JSON.stringify(text))
-    .digest('hex')
-    .slice(0, 32);
+  return hash('sha256', JSON.stringify(text), 'hex').slice(0, 32);
 }
 
 export function buildAudioUrl(

@@ -1,4 +1,4 @@
-import {createHash, randomBytes} from 'node:crypto';
+import {hash, randomBytes} from 'node:crypto';
 import {eq, isNull, sql} from 'drizzle-orm';
 import {
   definePreparedQuery,
@@ -13,7 +13,7 @@ import type {Session} from './schemas.ts';
 import {sessions} from './tables.ts';
 
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 const upsertUserWithSession = definePreparedQuery(database => {
