@@ -1,5 +1,5 @@
 import {createHmac, randomInt} from 'node:crypto';
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq, gt, lt, notExists, sql} from 'drizzle-orm';
 import {definePreparedQuery, type Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
@@ -70,24 +70,37 @@ export async function sendCode(
 
 const matchesEmail = eq(signInCodes.emailHash, sql.placeholder('emailHash'));
 const matchesCode = eq(signInCodes.codeHash, sql.placeholder('codeHash'));
-const isFailure = sql`not ${matchesCode} and ${signInCodes.expiresAt} > ${sql.placeholder('now')}`;
+const isUnexpired = gt(signInCodes.expiresAt, sql.placeholder('now'));
+const isUnlocked = lt(signInCodes.failureCount, MAX_FAILURE_COUNT);
+const isFailure = sql`not ${matchesCode} and ${isUnexpired}`;
 
-/** Counts a failure and reads the code in one statement, so that parallel tries cannot exceed the limit. */
-const recordTry = definePreparedQuery(database =>
-  database
-    .update(signInCodes)
-    .set({failureCount: sql`${signInCodes.failureCount} + (${isFailure})::int`})
-    .where(matchesEmail)
-    .returning()
-    .prepare('record_sign_in_code_try'),
-);
-
-const deleteCode = definePreparedQuery(database =>
-  database
-    .delete(signInCodes)
-    .where(and(matchesEmail, matchesCode))
-    .prepare('delete_sign_in_code'),
-);
+/**
+ * Deletes an accepted code or counts a failure. It is one statement, so that
+ * parallel tries can neither exceed the limit nor use a code twice.
+ */
+const recordTry = definePreparedQuery(database => {
+  const accepted = database.$with('accepted').as(
+    database
+      .delete(signInCodes)
+      .where(and(matchesEmail, matchesCode, isUnexpired, isUnlocked))
+      .returning(),
+  );
+  const rejected = database.$with('rejected').as(
+    database
+      .update(signInCodes)
+      .set({
+        failureCount: sql`${signInCodes.failureCount} + (${isFailure})::int`,
+      })
+      .where(and(matchesEmail, notExists(database.select().from(accepted))))
+      .returning(),
+  );
+  return database
+    .with(accepted, rejected)
+    .select()
+    .from(accepted)
+    .fullJoin(rejected, sql`true`)
+    .prepare('record_sign_in_code_try');
+});
 
 async function checkCode(
   database: Database,
@@ -95,26 +108,22 @@ async function checkCode(
   codeHash: string,
   now: Date,
 ): Promise<CodeRejection | null> {
-  const [storedCode] = await recordTry(database).execute({
+  const [result] = await recordTry(database).execute({
     emailHash,
     codeHash,
     now,
   });
-  if (!storedCode) {
-    return 'code_invalid';
+  const {accepted, rejected} = result ?? {};
+  if (accepted) {
+    return null;
   }
-  if (storedCode.failureCount >= MAX_FAILURE_COUNT) {
+  if (rejected && rejected.failureCount >= MAX_FAILURE_COUNT) {
     return 'code_locked';
   }
-  if (storedCode.expiresAt <= now) {
+  if (rejected && rejected.expiresAt <= now) {
     return 'code_expired';
   }
-  if (storedCode.codeHash !== codeHash) {
-    return 'code_invalid';
-  }
-  // Of parallel requests with the correct code, only one deletes it.
-  const {rowCount} = await deleteCode(database).execute({emailHash, codeHash});
-  return rowCount === 1 ? null : 'code_invalid';
+  return 'code_invalid';
 }
 
 /** Deletes the address's code if `code` matches it, and throws otherwise. */
