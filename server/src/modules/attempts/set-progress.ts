@@ -1,10 +1,13 @@
 import {PILL_IDS, SET_INDEXES, type TopTraits} from '../../content/index.ts';
+import {defineBatchedQuery, type JsonRow} from '../../db/batched-query.ts';
 import type {Database} from '../../db/database.ts';
 import type {AttemptRow} from './tables.ts';
 
-type NewestAttempt = Pick<
-  AttemptRow,
-  'id' | 'pillId' | 'setIndex' | 'submittedAt' | 'generationDeadline'
+type NewestAttempt = JsonRow<
+  Pick<
+    AttemptRow,
+    'id' | 'pillId' | 'setIndex' | 'submittedAt' | 'generationDeadline'
+  >
 >;
 type GeneratedAttempt = NewestAttempt & {title: string; traits: TopTraits};
 type UnfinishedAttempt = NewestAttempt & {title: null; traits: null};
@@ -18,40 +21,50 @@ export interface SetProgress {
   unfinishedAttempts: UnfinishedAttempt[];
 }
 
+const COLUMNS = `
+  id, pill_id, set_index, submitted_at, sequence_number, generation_deadline,
+  card->>'title' as title, card->'traits' as traits`;
+
 // One index probe per set, so the cost does not grow with the number of results.
+export const SELECT_NEWEST_RESULTS = `
+  select result.*
+  from unnest('{${PILL_IDS.join()}}'::text[]) as pills (id)
+  cross join unnest('{${SET_INDEXES.join()}}'::int[]) as sets (index)
+  cross join lateral (
+    select ${COLUMNS} from attempts
+    where user_id = input."userId" and pill_id = pills.id
+      and set_index = sets.index and card is not null
+    order by submitted_at desc, sequence_number desc
+    limit 1
+  ) as result`;
+
 export const SELECT_NEWEST_ATTEMPTS = `
-  select id, pill_id as "pillId", set_index as "setIndex",
-    submitted_at as "submittedAt", generation_deadline as "generationDeadline",
-    card->>'title' as title, card->'traits' as traits
+  select id, pill_id as "pillId", set_index as "setIndex", title, traits,
+    submitted_at as "submittedAt", generation_deadline as "generationDeadline"
   from (
-    select result.*
-    from unnest('{${PILL_IDS.join()}}'::text[]) as pills (id)
-    cross join unnest('{${SET_INDEXES.join()}}'::int[]) as sets (index)
-    cross join lateral (
-      select * from attempts
-      where user_id = $1 and pill_id = pills.id and set_index = sets.index
-        and card is not null
-      order by submitted_at desc, sequence_number desc
-      limit 1
-    ) as result
+    ${SELECT_NEWEST_RESULTS}
     union all (
-      select distinct on (pill_id, set_index) * from attempts
-      where user_id = $1 and card is null
+      select distinct on (pill_id, set_index) ${COLUMNS} from attempts
+      where user_id = input."userId" and card is null
       order by pill_id, set_index, submitted_at desc, sequence_number desc
     )
   ) as newest
   order by submitted_at desc, sequence_number desc`;
 
+const selectNewestAttempts = defineBatchedQuery<
+  {userId: string},
+  NewestAttemptRow
+>({
+  name: 'select_newest_attempts',
+  inputTypes: {userId: 'uuid'},
+  text: SELECT_NEWEST_ATTEMPTS,
+});
+
 export async function getSetProgress(
   database: Database,
   userId: string,
 ): Promise<SetProgress> {
-  const {rows} = await database.$client.query<NewestAttemptRow>({
-    name: 'select_newest_attempts',
-    text: SELECT_NEWEST_ATTEMPTS,
-    values: [userId],
-  });
-  return buildSetProgress(rows);
+  return buildSetProgress(await selectNewestAttempts(database, {userId}));
 }
 
 export function buildSetProgress(rows: NewestAttemptRow[]): SetProgress {

@@ -1,4 +1,3 @@
-import {and, desc, eq, isNotNull, sql} from 'drizzle-orm';
 import {
   composeChapter,
   getTopTraits,
@@ -8,9 +7,10 @@ import {
   type ResolvedAnswer,
 } from '../../content/index.ts';
 import {requireValue} from '../../content/require-value.ts';
-import {definePreparedQuery, type Database} from '../../db/database.ts';
+import {defineBatchedQuery} from '../../db/batched-query.ts';
+import type {Database} from '../../db/database.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
-import {attempts} from '../attempts/tables.ts';
+import type {AttemptRow} from '../attempts/tables.ts';
 import type {UserContext} from '../users/user-context.ts';
 import type {BookRows} from './queries.ts';
 import type {ChapterRow} from './tables.ts';
@@ -32,36 +32,27 @@ export interface ChapterInput {
   templateText: ChapterText;
 }
 
-const selectPillResults = definePreparedQuery(database =>
-  database
-    .selectDistinctOn([attempts.setIndex], {
-      id: attempts.id,
-      pillId: attempts.pillId,
-      setIndex: attempts.setIndex,
-      setRevision: attempts.setRevision,
-      answers: attempts.answers,
-      completedAt: sql`min(${attempts.submittedAt}) over ()`.mapWith(
-        attempts.submittedAt,
-      ),
-      firstSequenceNumber: sql`min(${attempts.sequenceNumber}) over ()`.mapWith(
-        Number,
-      ),
-    })
-    .from(attempts)
-    .where(
-      and(
-        eq(attempts.userId, sql.placeholder('userId')),
-        eq(attempts.pillId, sql.placeholder('pillId')),
-        isNotNull(attempts.card),
-      ),
-    )
-    .orderBy(
-      attempts.setIndex,
-      desc(attempts.submittedAt),
-      desc(attempts.sequenceNumber),
-    )
-    .prepare('select_pill_results'),
-);
+type PillResultRow = Pick<
+  AttemptRow,
+  'id' | 'pillId' | 'setIndex' | 'setRevision' | 'answers'
+> & {completedAt: string; firstSequenceNumber: number};
+
+const selectPillResults = defineBatchedQuery<
+  {userId: string; pillId: PillId},
+  PillResultRow
+>({
+  name: 'select_pill_results',
+  inputTypes: {userId: 'uuid', pillId: 'text'},
+  text: `
+    select distinct on (set_index) id, pill_id as "pillId",
+      set_index as "setIndex", set_revision as "setRevision", answers,
+      min(submitted_at) over () as "completedAt",
+      min(sequence_number) over () as "firstSequenceNumber"
+    from attempts
+    where user_id = input."userId" and pill_id = input."pillId"
+      and card is not null
+    order by set_index, submitted_at desc, sequence_number desc`,
+});
 
 /** Reads the newest result of each played set of a completed pill. */
 export async function loadChapterInput(
@@ -69,10 +60,7 @@ export async function loadChapterInput(
   {catalog, user}: UserContext,
   pillId: PillId,
 ): Promise<ChapterInput> {
-  const results = await selectPillResults(database).execute({
-    userId: user.id,
-    pillId,
-  });
+  const results = await selectPillResults(database, {userId: user.id, pillId});
   const lastResult = requireValue(results.at(-1), `result of pill ${pillId}`);
   const playedSets = results.map(result => getPlayedSet(catalog, result));
   const answers = resolveChapterAnswers(playedSets);
@@ -80,7 +68,7 @@ export async function loadChapterInput(
   const {imageKeyByTrait} = getPlayedSet(catalog, lastResult).set;
   return {
     pillId,
-    completedAt: lastResult.completedAt,
+    completedAt: new Date(lastResult.completedAt),
     firstSequenceNumber: lastResult.firstSequenceNumber,
     results,
     outline: {

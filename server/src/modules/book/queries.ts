@@ -1,23 +1,17 @@
 import {and, eq, sql} from 'drizzle-orm';
 import type {PillId} from '../../content/index.ts';
+import {defineBatchedQuery, type JsonRow} from '../../db/batched-query.ts';
 import {
   definePreparedQuery,
   getSingleRow,
   type Database,
 } from '../../db/database.ts';
 import {ApiError} from '../../http/errors.ts';
-import {SELECT_NEWEST_ATTEMPTS} from '../attempts/set-progress.ts';
+import {SELECT_NEWEST_RESULTS} from '../attempts/set-progress.ts';
 import type {UserContext} from '../users/user-context.ts';
-import {isChapterReadable} from './access.ts';
+import {requireReadableChapter} from './access.ts';
 import type {ReadingState} from './schemas.ts';
 import {chapters, type ChapterRow} from './tables.ts';
-
-/** A row as PostgreSQL writes it in JSON, where a timestamp is a string with an offset. */
-type JsonRow<Row> = {
-  [Key in keyof Row]: Date extends Row[Key]
-    ? Exclude<Row[Key], Date> | string
-    : Row[Key];
-};
 
 export type ChapterSummary = JsonRow<Omit<ChapterRow, 'userId' | 'body'>>;
 
@@ -29,36 +23,39 @@ export interface BookRows {
   results: {id: string; pillId: PillId}[];
 }
 
-// One row of JSON, because round trips and column parsing dominate this read.
-const SELECT_BOOK = `
-  select
-    (select coalesce(json_agg(chapter order by "order"), '[]') from (
-      select id, pill_id as "pillId", "order", completed_at as "completedAt",
-        attempt_ids as "attemptIds", traits, title, image_key as "imageKey",
-        word_count as "wordCount", audio_url as "audioUrl", source, revision,
-        generated_at as "generatedAt", generation_deadline as "generationDeadline"
-      from chapters where user_id = $1
-    ) as chapter) as "chapterRows",
-    (select to_json(state) from (
-      select chapter_id as "chapterId", revision, position, page,
-        page_count as "pageCount", read_at as "readAt"
-      from reading_states where user_id = $1
-    ) as state) as "readingState",
-    (select coalesce(json_agg(result), '[]') from (
-      select id, "pillId" from (${SELECT_NEWEST_ATTEMPTS}) as attempt
-      where title is not null
-    ) as result) as results`;
+const SELECT_CHAPTER_SUMMARIES = `
+  select id, pill_id as "pillId", "order", completed_at as "completedAt",
+    attempt_ids as "attemptIds", traits, title, image_key as "imageKey",
+    word_count as "wordCount", audio_url as "audioUrl", source, revision,
+    generated_at as "generatedAt", generation_deadline as "generationDeadline"
+  from chapters where user_id = input."userId"`;
+
+const selectBook = defineBatchedQuery<{userId: string}, BookRows>({
+  name: 'select_book',
+  inputTypes: {userId: 'uuid'},
+  text: `
+    select
+      array(
+        select chapter from (${SELECT_CHAPTER_SUMMARIES}) as chapter
+        order by "order"
+      ) as "chapterRows",
+      (select state from (
+        select chapter_id as "chapterId", revision, position, page,
+          page_count as "pageCount", read_at as "readAt"
+        from reading_states where user_id = input."userId"
+      ) as state) as "readingState",
+      array(
+        select result from (
+          select id, pill_id as "pillId" from (${SELECT_NEWEST_RESULTS}) as newest
+        ) as result
+      ) as results`,
+});
 
 export async function getBookRows(
   database: Database,
   userId: string,
 ): Promise<BookRows> {
-  const {rows} = await database.$client.query<BookRows>({
-    name: 'select_book',
-    text: SELECT_BOOK,
-    values: [userId],
-  });
-  return getSingleRow(rows);
+  return getSingleRow(await selectBook(database, {userId}));
 }
 
 export function hasNewerResult(
@@ -83,16 +80,38 @@ const selectChapter = definePreparedQuery(database =>
     .prepare('select_chapter'),
 );
 
-export async function getChapter(
-  database: Database,
-  userId: string,
-  chapterId: string,
-): Promise<ChapterRow> {
-  const [chapter] = await selectChapter(database).execute({userId, chapterId});
+const selectChapterSummary = defineBatchedQuery<
+  {userId: string; chapterId: string},
+  ChapterSummary
+>({
+  name: 'select_chapter_summary',
+  inputTypes: {userId: 'uuid', chapterId: 'uuid'},
+  text: `${SELECT_CHAPTER_SUMMARIES} and id = input."chapterId"`,
+});
+
+function requireChapter<Row>([chapter]: Row[], chapterId: string): Row {
   if (!chapter) {
     throw new ApiError('not_found', `Chapter ${chapterId} was not found.`);
   }
   return chapter;
+}
+
+async function getChapter(
+  database: Database,
+  userId: string,
+  chapterId: string,
+): Promise<ChapterRow> {
+  const rows = await selectChapter(database).execute({userId, chapterId});
+  return requireChapter(rows, chapterId);
+}
+
+export async function getChapterSummary(
+  database: Database,
+  userId: string,
+  chapterId: string,
+): Promise<ChapterSummary> {
+  const rows = await selectChapterSummary(database, {userId, chapterId});
+  return requireChapter(rows, chapterId);
 }
 
 export async function getReadableChapter(
@@ -101,12 +120,17 @@ export async function getReadableChapter(
   chapterId: string,
 ): Promise<ChapterRow> {
   const chapter = await getChapter(database, user.id, chapterId);
-  if (!isChapterReadable(access, chapter.pillId)) {
-    throw new ApiError(
-      'content_locked',
-      `Chapter ${chapterId} requires the book and pill "${chapter.pillId}".`,
-    );
-  }
+  requireReadableChapter(access, chapter);
+  return chapter;
+}
+
+export async function getReadableChapterSummary(
+  database: Database,
+  {access, user}: UserContext,
+  chapterId: string,
+): Promise<ChapterSummary> {
+  const chapter = await getChapterSummary(database, user.id, chapterId);
+  requireReadableChapter(access, chapter);
   return chapter;
 }
 

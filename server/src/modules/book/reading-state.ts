@@ -3,7 +3,7 @@ import {capTimestamp} from '../../clock.ts';
 import {definePreparedQuery} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {UserRow} from '../users/tables.ts';
-import {getChapter} from './queries.ts';
+import {getChapterSummary} from './queries.ts';
 import type {ReadingState} from './schemas.ts';
 import {readingStates} from './tables.ts';
 
@@ -41,7 +41,7 @@ export async function saveReadingState(
   state: ReadingState,
 ): Promise<void> {
   if (state.chapterId !== null) {
-    await getChapter(database, user.id, state.chapterId);
+    await getChapterSummary(database, user.id, state.chapterId);
   }
   // A phone whose clock runs ahead must not win against later reading.
   const readAt = capTimestamp(state.readAt, clock.getCurrentTime());

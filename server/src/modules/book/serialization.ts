@@ -1,3 +1,4 @@
+import {formatUtc} from '../../clock.ts';
 import {composeIntroduction} from '../../content/index.ts';
 import type {GenerationStatus} from '../../generation/schemas.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
@@ -13,10 +14,6 @@ import {
   type Introduction,
   type ReadingState,
 } from './schemas.ts';
-
-function formatUtc(timestamp: string): string {
-  return new Date(timestamp).toISOString();
-}
 
 function getChapterStatus(
   {wordCount, generationDeadline}: ChapterSummary,

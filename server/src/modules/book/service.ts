@@ -9,6 +9,7 @@ import {addChapters, buildTemplateChapter, startChapter} from './generation.ts';
 import {
   getBookRows,
   getReadableChapter,
+  getReadableChapterSummary,
   hasNewerResult,
   type BookRows,
 } from './queries.ts';
@@ -82,7 +83,11 @@ export async function rewriteChapter(
   chapterId: string,
 ): Promise<void> {
   const {database} = dependencies;
-  const chapter = await getReadableChapter(database, userContext, chapterId);
+  const chapter = await getReadableChapterSummary(
+    database,
+    userContext,
+    chapterId,
+  );
   const input = await loadChapterInput(database, userContext, chapter.pillId);
   if (hasNewerResult(chapter, input.results)) {
     await startChapter(dependencies, userContext, chapter, input);
@@ -95,7 +100,11 @@ export async function retryChapter(
   chapterId: string,
 ): Promise<void> {
   const {database} = dependencies;
-  const chapter = await getReadableChapter(database, userContext, chapterId);
+  const chapter = await getReadableChapterSummary(
+    database,
+    userContext,
+    chapterId,
+  );
   if (chapter.generationDeadline) {
     const input = await loadChapterInput(database, userContext, chapter.pillId);
     await startChapter(dependencies, userContext, chapter, input);
@@ -107,7 +116,11 @@ export async function createTemplateChapter(
   userContext: UserContext,
   chapterId: string,
 ): Promise<void> {
-  const chapter = await getReadableChapter(database, userContext, chapterId);
+  const chapter = await getReadableChapterSummary(
+    database,
+    userContext,
+    chapterId,
+  );
   if (chapter.generationDeadline) {
     const input = await loadChapterInput(database, userContext, chapter.pillId);
     await storeChapterText(

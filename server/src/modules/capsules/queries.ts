@@ -8,10 +8,12 @@ const {id, date, quotaIndex, content, done} = capsules;
 const rowColumns = {id, date, quotaIndex, content, done};
 const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
 
-/** Yields `CapsuleRow`s, as a subquery. $1 is the user id and $3 the week's Monday. */
+/** Yields `CapsuleRow`s, as a subquery of a batched query. */
 export const SELECT_WEEK_CAPSULES = `
   select id, date, quota_index as "quotaIndex", content, done
-  from capsules where user_id = $1 and date between $3 and $3::date + 6`;
+  from capsules
+  where user_id = input."userId"
+    and date between input."weekStart" and input."weekStart" + 6`;
 
 export const selectCapsulePage = definePreparedQuery(database =>
   database

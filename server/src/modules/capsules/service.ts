@@ -4,7 +4,7 @@ import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {generateDailyContent} from '../daily/generation.ts';
-import {getDailyHistory, type HistorySource} from '../daily/history.ts';
+import {defineHistoryQuery} from '../daily/history.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {
   insertCapsule,
@@ -21,11 +21,12 @@ import {
 } from './summary.ts';
 import type {CapsuleRow} from './tables.ts';
 
-const HISTORY_SOURCE: HistorySource = {
+const getCapsuleHistory = defineHistoryQuery<CapsuleRow>({
   tableName: 'capsules',
   repeatIntervalDays: CAPSULE_REPEAT_INTERVAL_DAYS,
   currentRowsQuery: SELECT_WEEK_CAPSULES,
-};
+  startDateName: 'weekStart',
+});
 
 export async function openCapsule(
   dependencies: Dependencies,
@@ -36,12 +37,10 @@ export async function openCapsule(
   const {isPaid} = access.current;
   const date = getLocalDate(user, clock.getCurrentTime());
   const weekStart = getWeekStart(date);
-  const history = await getDailyHistory<CapsuleRow>(
-    database,
-    userContext,
-    HISTORY_SOURCE,
-    {date, startDate: weekStart},
-  );
+  const history = await getCapsuleHistory(database, userContext, {
+    date,
+    startDate: weekStart,
+  });
   const weekCapsules = history.currentRows;
 
   const summary = summarizeCapsules(weekCapsules, date, isPaid);

@@ -1,4 +1,5 @@
 import {getWeekStart} from '../../calendar/local-date.ts';
+import {defineBatchedQuery} from '../../db/batched-query.ts';
 import {getSingleRow, type Database} from '../../db/database.ts';
 import {
   buildSetProgress,
@@ -8,6 +9,7 @@ import {
 } from '../attempts/set-progress.ts';
 import {SELECT_WEEK_CAPSULES} from '../capsules/queries.ts';
 import type {CapsuleRow} from '../capsules/tables.ts';
+import {SELECT_CURRENT_RAINBOW_DAYS} from '../rainbow/queries.ts';
 import type {RainbowScope, SlotUsage} from '../rainbow/summary.ts';
 
 interface DailyRows {
@@ -18,44 +20,44 @@ interface DailyRows {
 // One statement, because a round trip costs more than these index scans.
 const SELECT_HOME_ROWS = `
   select
-    to_json(array(
+    array(
       select attempt from (${SELECT_NEWEST_ATTEMPTS}) as attempt
-    )) as attempts,
-    to_json(array(
+    ) as attempts,
+    array(
       select capsule from (${SELECT_WEEK_CAPSULES}) as capsule
-    )) as "weekCapsules",
-    to_json(array(
+    ) as "weekCapsules",
+    array(
       select rainbow_day from (
-        select date, opened_slots as "openedSlots", free_slot as "freeSlot"
-        from rainbow_days where user_id = $1 and date between $4 and $2
+        select date, "openedSlots", "freeSlot"
+        from (${SELECT_CURRENT_RAINBOW_DAYS}) as current_day
       ) as rainbow_day
-    )) as "rainbowDays"`;
+    ) as "rainbowDays"`;
 
-/** JSON carries timestamps as strings. */
-function parseTimestamps(attempt: NewestAttemptRow): NewestAttemptRow {
-  const {submittedAt, generationDeadline} = attempt;
-  return {
-    ...attempt,
-    submittedAt: new Date(submittedAt),
-    generationDeadline: generationDeadline && new Date(generationDeadline),
-  };
-}
+const selectHome = defineBatchedQuery<
+  {userId: string; date: string; weekStart: string; eveningDate: string},
+  DailyRows & {attempts: NewestAttemptRow[]}
+>({
+  name: 'select_home_rows',
+  inputTypes: {
+    userId: 'uuid',
+    date: 'date',
+    weekStart: 'date',
+    eveningDate: 'date',
+  },
+  text: SELECT_HOME_ROWS,
+});
 
 export async function selectHomeRows(
   database: Database,
   userId: string,
   {date, eveningDate}: RainbowScope,
 ): Promise<DailyRows & {progress: SetProgress}> {
-  const {rows} = await database.$client.query<
-    DailyRows & {attempts: NewestAttemptRow[]}
-  >({
-    name: 'select_home_rows',
-    text: SELECT_HOME_ROWS,
-    values: [userId, date, getWeekStart(date), eveningDate],
+  const rows = await selectHome(database, {
+    userId,
+    date,
+    weekStart: getWeekStart(date),
+    eveningDate,
   });
-  const {attempts, ...dailyRows} = getSingleRow(rows);
-  return {
-    ...dailyRows,
-    progress: buildSetProgress(attempts.map(parseTimestamps)),
-  };
+  const {attempts, weekCapsules, rainbowDays} = getSingleRow(rows);
+  return {weekCapsules, rainbowDays, progress: buildSetProgress(attempts)};
 }

@@ -1,4 +1,5 @@
 import {getDateEnd} from '../../calendar/local-date.ts';
+import {formatUtc} from '../../clock.ts';
 import {PILL_IDS, type PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getGenerationStatus} from '../../generation/generation-jobs.ts';
@@ -10,6 +11,16 @@ import {serializeUser} from '../users/service.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {selectHomeRows} from './queries.ts';
 import type {Home, PillProgress} from './schemas.ts';
+
+function getUnfinishedStatus(
+  generationDeadline: string | null,
+  now: Date,
+): 'submitted' | 'failed' {
+  const deadline = generationDeadline ? new Date(generationDeadline) : null;
+  return getGenerationStatus(null, deadline, now) === 'pending'
+    ? 'submitted'
+    : 'failed';
+}
 
 function getPillProgress(
   pillId: PillId,
@@ -23,7 +34,7 @@ function getPillProgress(
       setIndex,
       title,
       traits,
-      submittedAt: submittedAt.toISOString(),
+      submittedAt: formatUtc(submittedAt),
     }));
   return {
     id: pillId,
@@ -35,10 +46,7 @@ function getPillProgress(
       .map(({id, setIndex, generationDeadline}) => ({
         attemptId: id,
         setIndex,
-        status:
-          getGenerationStatus(null, generationDeadline, now) === 'pending'
-            ? 'submitted'
-            : 'failed',
+        status: getUnfinishedStatus(generationDeadline, now),
       })),
   };
 }

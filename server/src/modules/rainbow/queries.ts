@@ -1,6 +1,7 @@
-import {and, between, eq, sql} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import {defineBatchedQuery} from '../../db/batched-query.ts';
 import {definePreparedQuery} from '../../db/database.ts';
-import {rainbowDays} from './tables.ts';
+import {rainbowDays, type RainbowRow} from './tables.ts';
 
 const {id, userId, date, openedSlots, freeSlot} = rainbowDays;
 const belongsToUser = eq(userId, sql.placeholder('userId'));
@@ -14,24 +15,22 @@ export const selectRainbowDay = definePreparedQuery(database =>
     .prepare('select_rainbow_day'),
 );
 
-export const selectCurrentRainbowDays = definePreparedQuery(database =>
-  database
-    .select()
-    .from(rainbowDays)
-    .where(
-      and(
-        belongsToUser,
-        between(date, sql.placeholder('eveningDate'), sql.placeholder('date')),
-      ),
-    )
-    .prepare('select_current_rainbow_days'),
-);
-
-/** The same rows, as a subquery. $1 is the user id, $2 the date and $3 the evening date. */
+/** Yields `RainbowRow`s, as a batched query or a subquery of one. */
 export const SELECT_CURRENT_RAINBOW_DAYS = `
   select id, user_id as "userId", date, opened_slots as "openedSlots",
     free_slot as "freeSlot", template_id as "templateId", content
-  from rainbow_days where user_id = $1 and date between $3 and $2`;
+  from rainbow_days
+  where user_id = input."userId"
+    and date between input."eveningDate" and input.date`;
+
+export const selectCurrentRainbowDays = defineBatchedQuery<
+  {userId: string; date: string; eveningDate: string},
+  RainbowRow
+>({
+  name: 'select_current_rainbow_days',
+  inputTypes: {userId: 'uuid', date: 'date', eveningDate: 'date'},
+  text: SELECT_CURRENT_RAINBOW_DAYS,
+});
 
 /** Keeps the stored text. Returns no row when the date already has a different free slot. */
 export const upsertOpenedSlot = definePreparedQuery(database =>

@@ -8,7 +8,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import {generateDailyContent} from '../daily/generation.ts';
-import {getDailyHistory, type HistorySource} from '../daily/history.ts';
+import {defineHistoryQuery} from '../daily/history.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getRainbowAudioText} from './audio-text.ts';
 import {
@@ -25,11 +25,12 @@ import {
 } from './summary.ts';
 import type {RainbowRow} from './tables.ts';
 
-const HISTORY_SOURCE: HistorySource = {
+const getRainbowHistory = defineHistoryQuery<RainbowRow>({
   tableName: 'rainbow_days',
   repeatIntervalDays: RAINBOW_REPEAT_INTERVAL_DAYS,
   currentRowsQuery: SELECT_CURRENT_RAINBOW_DAYS,
-};
+  startDateName: 'eveningDate',
+});
 
 function serializeRainbowDay(
   rows: RainbowRow[],
@@ -72,7 +73,7 @@ export async function getRainbowDay(
   userContext: UserContext,
 ): Promise<RainbowDay> {
   const scope = getRainbowScope(userContext, clock.getCurrentTime());
-  const rows = await selectCurrentRainbowDays(database).execute({
+  const rows = await selectCurrentRainbowDays(database, {
     userId: userContext.user.id,
     ...scope,
   });
@@ -87,12 +88,10 @@ export async function openRainbowSlot(
   const {clock, database} = dependencies;
   const scope = getRainbowScope(userContext, clock.getCurrentTime());
   const {date, eveningDate, isPaid} = scope;
-  const history = await getDailyHistory<RainbowRow>(
-    database,
-    userContext,
-    HISTORY_SOURCE,
-    {date, startDate: eveningDate},
-  );
+  const history = await getRainbowHistory(database, userContext, {
+    date,
+    startDate: eveningDate,
+  });
   const rows = history.currentRows;
   if (findShownRow(rows, scope, slot)) {
     return serializeRainbowDay(rows, scope);
