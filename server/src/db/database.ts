@@ -1,4 +1,5 @@
 import {drizzle, type NodePgDatabase} from 'drizzle-orm/node-postgres';
+import type {PgTransactionConfig} from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import {isConnectionError} from './database-errors.ts';
@@ -13,8 +14,21 @@ const SESSION_SETTINGS = [
   'set tcp_keepalives_idle = 30',
 ].join(';');
 
-export type Database = NodePgDatabase & {$client: pg.Pool};
-export type Transaction = Parameters<Parameters<Database['transaction']>[0]>[0];
+type DrizzleTransaction = Parameters<
+  Parameters<NodePgDatabase['transaction']>[0]
+>[0];
+
+/** `$client` is the transaction's connection, for prepared statements written in SQL. */
+export type Transaction = DrizzleTransaction & {$client: pg.PoolClient};
+
+export interface Database extends NodePgDatabase {
+  $client: pg.Pool;
+  transaction<Result>(
+    callback: (transaction: Transaction) => Promise<Result>,
+    config?: PgTransactionConfig,
+  ): Promise<Result>;
+}
+
 export type QueryExecutor = Database | Transaction;
 
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
@@ -34,14 +48,16 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
     );
   });
 
-  const database = drizzle({client: pool, casing: 'snake_case'});
   // Drizzle never releases a pooled connection whose BEGIN fails, so database
   // restarts would exhaust the pool.
-  database.transaction = async (callback, config) => {
+  const runTransaction: Database['transaction'] = async (callback, config) => {
     const client = await pool.connect();
     try {
       const connection = drizzle({client, casing: 'snake_case'});
-      const result = await connection.transaction(callback, config);
+      const result = await connection.transaction(
+        transaction => callback(Object.assign(transaction, {$client: client})),
+        config,
+      );
       client.release();
       return result;
     } catch (error) {
@@ -50,7 +66,8 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
       throw error;
     }
   };
-  return database;
+  const database = drizzle({client: pool, casing: 'snake_case'});
+  return Object.assign(database, {transaction: runTransaction});
 }
 
 /** Builds a query once per database or transaction instead of once per call. */

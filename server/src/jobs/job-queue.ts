@@ -1,5 +1,5 @@
-import {sql} from 'drizzle-orm';
-import {fromDrizzle, PgBoss, type Queue} from 'pg-boss';
+import {hash} from 'node:crypto';
+import {PgBoss, type Db, type Queue} from 'pg-boss';
 import type {Logger} from 'pino';
 import type {Transaction} from '../db/database.ts';
 import {POOL_OPTIONS} from '../db/pool-options.ts';
@@ -49,6 +49,14 @@ export async function startJobQueue(
   return jobQueue;
 }
 
+/** Planning pg-boss's INSERT takes longer than running it, so each text is prepared once. */
+function createPreparingAdapter({$client}: Transaction): Db {
+  return {
+    executeSql: (text, values) =>
+      $client.query({name: hash('sha256', text, 'base64url'), text, values}),
+  };
+}
+
 /** With a `transaction`, the job exists only if that transaction commits. */
 export async function enqueueJob<Data extends object>(
   jobQueue: PgBoss,
@@ -59,6 +67,6 @@ export async function enqueueJob<Data extends object>(
   await jobQueue.send(definition.name, data, {
     ...definition.retryOptions,
     priority: definition.priority ?? 0,
-    db: transaction && fromDrizzle(transaction, sql),
+    db: transaction && createPreparingAdapter(transaction),
   });
 }

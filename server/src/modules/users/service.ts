@@ -7,7 +7,6 @@ import type {Dependencies} from '../../dependencies.ts';
 import type {LanguageService} from '../../generation/language-service.ts';
 import {ApiError} from '../../http/errors.ts';
 import {enqueueJob} from '../../jobs/job-queue.ts';
-import {sessions} from '../auth/tables.ts';
 import {isConsentRequired} from './consent.ts';
 import {deleteUsersJob} from './jobs.ts';
 import type {User, UserUpdate} from './schemas.ts';
@@ -88,16 +87,20 @@ export async function updateUser(
   return updatedUser;
 }
 
+const DEACTIVATE_USER = `
+  with deleted_sessions as (delete from sessions where user_id = $1)
+  update users set delete_requested_at = $2 where id = $1`;
+
 export async function requestUserDeletion(
   {clock, database, jobQueue}: Dependencies,
   userId: string,
 ): Promise<void> {
   await database.transaction(async transaction => {
-    await transaction
-      .update(users)
-      .set({deleteRequestedAt: clock.getCurrentTime()})
-      .where(eq(users.id, userId));
-    await transaction.delete(sessions).where(eq(sessions.userId, userId));
+    await transaction.$client.query({
+      name: 'deactivate_user',
+      text: DEACTIVATE_USER,
+      values: [userId, clock.getCurrentTime()],
+    });
     await enqueueJob(jobQueue, deleteUsersJob, {}, transaction);
   });
 }
