@@ -25,7 +25,10 @@ const COLUMNS = `
   id, pill_id, set_index, submitted_at, sequence_number, generation_deadline,
   card->>'title' as title, card->'traits' as traits`;
 
-// One index probe per set, so the cost does not grow with the number of results.
+/**
+ * A subquery of a batched query. It probes the index once per set, so its cost
+ * does not grow with the number of results.
+ */
 export const SELECT_NEWEST_RESULTS = `
   select result.*
   from unnest('{${PILL_IDS.join()}}'::text[]) as pills (id)
@@ -38,6 +41,7 @@ export const SELECT_NEWEST_RESULTS = `
     limit 1
   ) as result`;
 
+/** Yields `NewestAttemptRow`s, as a batched query or a subquery of one. */
 export const SELECT_NEWEST_ATTEMPTS = `
   select id, pill_id as "pillId", set_index as "setIndex", title, traits,
     submitted_at as "submittedAt", generation_deadline as "generationDeadline"

@@ -8,12 +8,13 @@ const {id, date, quotaIndex, content, done} = capsules;
 const rowColumns = {id, date, quotaIndex, content, done};
 const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
 
-/** Yields `CapsuleRow`s, as a subquery of a batched query. */
+/** Yields the `CapsuleRow`s of the date and of its week's free capsules, as a subquery of a batched query. */
 export const SELECT_WEEK_CAPSULES = `
   select id, date, quota_index as "quotaIndex", content, done
   from capsules
   where user_id = input."userId"
-    and date between input."weekStart" and input."weekStart" + 6`;
+    and date between input."weekStart" and input."weekStart" + 6
+    and (date = input.date or quota_index is not null)`;
 
 export const selectCapsulePage = definePreparedQuery(database =>
   database

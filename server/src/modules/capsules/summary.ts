@@ -18,7 +18,7 @@ export function countFreeCapsules(weekCapsules: CapsuleRow[]): number {
   return weekCapsules.filter(({quotaIndex}) => quotaIndex !== null).length;
 }
 
-/** Decides the quota, for Home and for opening. `weekCapsules` are those of the week of `date`. */
+/** Decides the quota, for Home and for opening. `weekCapsules` are the rows of SELECT_WEEK_CAPSULES. */
 export function summarizeCapsules(
   weekCapsules: CapsuleRow[],
   date: string,
