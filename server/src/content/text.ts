@@ -1,10 +1,5 @@
 export function countWords(text: string): number {
-  const wordPattern = /\S+/g;
-  let wordCount = 0;
-  while (wordPattern.test(text)) {
-    wordCount++;
-  }
-  return wordCount;
+  return text.match(/\S+/g)?.length ?? 0;
 }
 
 export function splitSentences(text: string): string[] {
