@@ -5,6 +5,7 @@ import {hasDateEnded} from '../../entities/daily';
 import {getHomeQueryOptions, refreshHome} from '../../entities/home';
 import {useApi, type Home} from '../../shared/api';
 import {BACKGROUND_POLL_INTERVAL_MS} from '../../shared/config';
+import {subscribeToClock} from '../../shared/lib/subscribeToClock';
 import {useCurrentTime} from '../../shared/lib/useCurrentTime';
 
 function isCardBeingWritten(home: Home | undefined): boolean {
@@ -28,6 +29,7 @@ export function useHomeSync(): void {
   useEffect(() => {
     if (isOutdated) {
       void refreshHome(queryClient);
+      return subscribeToClock(() => void refreshHome(queryClient));
     }
-  }, [isOutdated, currentTime, queryClient]);
+  }, [isOutdated, queryClient]);
 }

@@ -1,13 +1,22 @@
 import moment, {type Moment} from 'moment';
-import {useEffect, useState} from 'react';
+import {useMemo, useSyncExternalStore} from 'react';
 
 import {subscribeToClock} from './subscribeToClock';
 
-/** The device time, updated at the start of each minute and on foreground. */
+const QUARTER_HOUR_MS = 15 * 60_000;
+
+/** The string includes the UTC offset, so it also changes with the time zone. */
+function formatQuarterHourStart(): string {
+  const nowMs = Date.now();
+  return moment(nowMs - (nowMs % QUARTER_HOUR_MS)).format();
+}
+
+/**
+ * The device time, rounded down to the quarter hour to avoid a render each minute. Dates and
+ * Rainbow slots start on a quarter hour in every time zone.
+ */
 export function useCurrentTime(): Moment {
-  const [currentTime, setCurrentTime] = useState(() => moment());
+  const time = useSyncExternalStore(subscribeToClock, formatQuarterHourStart);
 
-  useEffect(() => subscribeToClock(() => setCurrentTime(moment())), []);
-
-  return currentTime;
+  return useMemo(() => moment(time), [time]);
 }
