@@ -63,8 +63,9 @@ it('refreshes on foreground', async () => {
 });
 
 it('refreshes when the server’s date ends before the device’s, after travel west', async () => {
+  jest.setSystemTime(Date.parse('2027-01-09T18:59:30-05:00'));
   const device = createTestDevice({
-    dateEndsAt: new Date(Date.now() + 30_000).toISOString(),
+    dateEndsAt: '2027-01-10T00:00:00.000Z',
   });
   await device.launchSignedIn();
   device.server.resetHistory();
