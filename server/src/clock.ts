@@ -10,8 +10,3 @@ export const systemClock: Clock = {
 export function capTimestamp(timestamp: string, maximum: Date): Date {
   return new Date(Math.min(Date.parse(timestamp), maximum.getTime()));
 }
-
-/** Converts a timestamp with an offset to the UTC form that the API returns. */
-export function formatUtc(timestamp: string): string {
-  return new Date(timestamp).toISOString();
-}

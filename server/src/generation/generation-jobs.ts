@@ -24,20 +24,17 @@ export function getJobDeadline(
 }
 
 /**
- * Enqueues the job only if `storeDeadline` writes a row, in one transaction,
- * so that parallel or repeated requests start one generation.
+ * Enqueues the job only if `storeDeadline` reports that it wrote a row, in one
+ * transaction, so that parallel or repeated requests start one generation.
  */
 export async function enqueueGeneration<Data extends {deadline: string}>(
   {database, jobQueue}: Dependencies,
   definition: JobDefinition<Data>,
   data: Data,
-  storeDeadline: (
-    transaction: Transaction,
-  ) => Promise<{rowCount: number | null}>,
+  storeDeadline: (transaction: Transaction) => Promise<boolean>,
 ): Promise<void> {
   await database.transaction(async transaction => {
-    const {rowCount} = await storeDeadline(transaction);
-    if (rowCount === 1) {
+    if (await storeDeadline(transaction)) {
       await enqueueJob(jobQueue, definition, data, transaction);
     }
   });
@@ -46,13 +43,13 @@ export async function enqueueGeneration<Data extends {deadline: string}>(
 /** The status is derived, so content whose job was lost still fails at its deadline. */
 export function getGenerationStatus(
   content: object | null,
-  deadline: Date | null,
+  deadline: string | null,
   now: Date,
 ): GenerationStatus {
   if (content) {
     return 'generated';
   }
-  return deadline && deadline > now ? 'pending' : 'failed';
+  return deadline && new Date(deadline) > now ? 'pending' : 'failed';
 }
 
 /** Matches the rows for which getGenerationStatus returns `failed`. */

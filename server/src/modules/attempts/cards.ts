@@ -1,4 +1,3 @@
-import {and, eq, isNull, sql} from 'drizzle-orm';
 import {findSetRevision, type Catalog} from '../../catalog/catalog.ts';
 import {
   getTopTraits,
@@ -6,11 +5,11 @@ import {
   type CardText,
   type PlayedSet,
 } from '../../content/index.ts';
-import {definePreparedQuery, type QueryExecutor} from '../../db/database.ts';
-import {createPlaceholders} from '../../db/placeholders.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
+import type {QueryExecutor} from '../../db/database.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
 import {ApiError} from '../../http/errors.ts';
-import {attempts, type AttemptRow, type StoredCard} from './tables.ts';
+import type {AttemptRow, StoredCard} from './tables.ts';
 
 /** Pairs the answers with the revision of the set that they were given for. */
 export function getPlayedSet(
@@ -45,15 +44,15 @@ export function buildCard(
   };
 }
 
-const updateCard = definePreparedQuery(database =>
-  database
-    .update(attempts)
-    .set({...createPlaceholders(attempts, ['card']), generationDeadline: null})
-    .where(
-      and(eq(attempts.id, sql.placeholder('attemptId')), isNull(attempts.card)),
-    )
-    .prepare('update_card'),
-);
+const updateCard = defineBatchedWrite<{attemptId: string; card: StoredCard}>({
+  name: 'update_cards',
+  inputTypes: {attemptId: 'uuid', card: 'jsonb'},
+  getKey: input => input.attemptId,
+  text: `
+    update attempts set card = input.card, generation_deadline = null
+    from input where id = input."attemptId" and attempts.card is null
+    returning id as key`,
+});
 
 /** Returns false, and stores nothing, when the attempt already has a card. */
 export async function storeCard(
@@ -61,6 +60,5 @@ export async function storeCard(
   attemptId: string,
   card: StoredCard,
 ): Promise<boolean> {
-  const {rowCount} = await updateCard(executor).execute({attemptId, card});
-  return rowCount === 1;
+  return Boolean(await updateCard(executor, {attemptId, card}));
 }

@@ -7,7 +7,7 @@ import {
 import type {Database} from '../../db/database.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {getPlayedSet} from './cards.ts';
-import {getAttemptWithPrevious, type PreviousAttempt} from './queries.ts';
+import {getAttemptWithPrevious, type AnsweredAttempt} from './queries.ts';
 import type {AttemptComparison, Explanation} from './schemas.ts';
 
 export function explainScene({
@@ -27,7 +27,7 @@ export function explainScene({
 
 function compareWithPrevious(
   answers: ResolvedAnswer[],
-  previous: PreviousAttempt | null,
+  previous: AnsweredAttempt | null,
 ): AttemptComparison | null {
   if (!previous?.card) {
     return null;
@@ -38,7 +38,7 @@ function compareWithPrevious(
   return {
     previousAttemptId: previous.id,
     previousTitle: previous.card.title,
-    previousSubmittedAt: previous.submittedAt.toISOString(),
+    previousSubmittedAt: previous.submittedAt,
     changedAnswerCount: answers.filter(
       ({choice}) => !previousChoiceIds.includes(choice.id),
     ).length,
@@ -52,15 +52,11 @@ export async function getExplanation(
   {catalog, user}: UserContext,
   attemptId: string,
 ): Promise<Explanation> {
-  const {attempt, previous} = await getAttemptWithPrevious(
-    database,
-    user.id,
-    attemptId,
-  );
+  const attempt = await getAttemptWithPrevious(database, user.id, attemptId);
   const answers = resolveAnswers(getPlayedSet(catalog, attempt));
   return {
     scenes: answers.map(explainScene),
     traitScores: rankTraits(answers),
-    comparison: compareWithPrevious(answers, previous),
+    comparison: compareWithPrevious(answers, attempt.previous),
   };
 }

@@ -1,4 +1,4 @@
-import {and, eq, sql} from 'drizzle-orm';
+import {and, eq} from 'drizzle-orm';
 import type {Catalog} from '../../catalog/catalog.ts';
 import {capTimestamp, type Clock} from '../../clock.ts';
 import {
@@ -8,7 +8,6 @@ import {
   type PillId,
   type PlayedSet,
 } from '../../content/index.ts';
-import {definePreparedQuery} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {
   enqueueGeneration,
@@ -21,27 +20,9 @@ import {coversPill, isFreeSet} from '../entitlements/access.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {buildCard, getPlayedSet, storeCard} from './cards.ts';
 import {generateCardJob} from './jobs.ts';
-import {getAttempt, type AttemptSummary} from './queries.ts';
+import {getAttempt, insertAttempt, type AttemptSummary} from './queries.ts';
 import type {Attempt, AttemptSubmission} from './schemas.ts';
 import {attempts, type StoredCard} from './tables.ts';
-
-const insertAttemptWithCard = definePreparedQuery(database =>
-  database
-    .insert(attempts)
-    .values({
-      id: sql.placeholder('id'),
-      userId: sql.placeholder('userId'),
-      pillId: sql.placeholder('pillId'),
-      setIndex: sql.placeholder('setIndex'),
-      setRevision: sql.placeholder('setRevision'),
-      answers: sql.placeholder('answers'),
-      startedAt: sql.placeholder('startedAt'),
-      submittedAt: sql.placeholder('submittedAt'),
-      card: sql.placeholder('card'),
-    })
-    .onConflictDoNothing()
-    .prepare('insert_attempt_with_card'),
-);
 
 export function serializeAttempt(
   {id, pillId, setIndex, submittedAt, card, generationDeadline}: AttemptSummary,
@@ -56,7 +37,7 @@ export function serializeAttempt(
     id,
     pillId,
     setIndex,
-    submittedAt: submittedAt.toISOString(),
+    submittedAt,
     status: status === 'pending' ? 'submitted' : status,
     card: card && {id, attemptId: id, ...card},
   };
@@ -111,33 +92,28 @@ export async function submitAttempt(
   const now = clock.getCurrentTime();
   const submittedAt = capTimestamp(submission.submittedAt, now);
   const startedAt = capTimestamp(submission.startedAt, submittedAt);
-  const generationDeadline = getJobDeadline(dependencies, user);
-  const values = {
+  const deadline = getJobDeadline(dependencies, user)?.toISOString();
+  const attempt = {
     ...submission,
     id: attemptId,
     userId: user.id,
-    startedAt,
-    submittedAt,
-    generationDeadline,
+    startedAt: startedAt.toISOString(),
+    submittedAt: submittedAt.toISOString(),
+    generationDeadline: deadline ?? null,
+    card: deadline
+      ? null
+      : buildTemplateCard(catalog, submission.pillId, playedSet, now),
   };
 
-  if (generationDeadline) {
+  if (deadline) {
     await enqueueGeneration(
       dependencies,
       generateCardJob,
-      {attemptId, deadline: generationDeadline.toISOString()},
-      transaction =>
-        transaction.insert(attempts).values(values).onConflictDoNothing(),
+      {attemptId, deadline},
+      async transaction => Boolean(await insertAttempt(transaction, attempt)),
     );
-  } else {
-    const attempt = {
-      ...values,
-      card: buildTemplateCard(catalog, submission.pillId, playedSet, now),
-    };
-    const {rowCount} = await insertAttemptWithCard(database).execute(attempt);
-    if (rowCount === 1) {
-      return attempt;
-    }
+  } else if (await insertAttempt(database, attempt)) {
+    return attempt;
   }
   return getAttempt(database, user.id, attemptId);
 }
@@ -183,8 +159,8 @@ export async function retryAttempt(
     dependencies,
     generateCardJob,
     {attemptId, deadline: generationDeadline.toISOString()},
-    transaction =>
-      transaction
+    async transaction => {
+      const {rowCount} = await transaction
         .update(attempts)
         .set({generationDeadline})
         .where(
@@ -193,7 +169,9 @@ export async function retryAttempt(
             eq(attempts.userId, user.id),
             hasFailed,
           ),
-        ),
+        );
+      return rowCount === 1;
+    },
   );
   return getAttempt(database, user.id, attemptId);
 }

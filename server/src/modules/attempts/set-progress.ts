@@ -1,5 +1,9 @@
 import {PILL_IDS, SET_INDEXES, type TopTraits} from '../../content/index.ts';
-import {defineBatchedQuery, type JsonRow} from '../../db/batched-query.ts';
+import {
+  defineBatchedQuery,
+  formatUtcColumn,
+  type JsonRow,
+} from '../../db/batched-query.ts';
 import type {Database} from '../../db/database.ts';
 import type {AttemptRow} from './tables.ts';
 
@@ -44,7 +48,8 @@ export const SELECT_NEWEST_RESULTS = `
 /** Yields `NewestAttemptRow`s, as a batched query or a subquery of one. */
 export const SELECT_NEWEST_ATTEMPTS = `
   select id, pill_id as "pillId", set_index as "setIndex", title, traits,
-    submitted_at as "submittedAt", generation_deadline as "generationDeadline"
+    ${formatUtcColumn('submitted_at')} as "submittedAt",
+    ${formatUtcColumn('generation_deadline')} as "generationDeadline"
   from (
     ${SELECT_NEWEST_RESULTS}
     union all (

@@ -1,14 +1,11 @@
 import {hash, randomBytes} from 'node:crypto';
-import {eq, isNull, sql} from 'drizzle-orm';
-import {
-  definePreparedQuery,
-  getSingleRow,
-  type Database,
-} from '../../db/database.ts';
-import {createPlaceholders} from '../../db/placeholders.ts';
+import {eq} from 'drizzle-orm';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
+import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {ApiError} from '../../http/errors.ts';
 import {serializeUser} from '../users/service.ts';
-import {users} from '../users/tables.ts';
+import {findUserContextByTokenHash} from '../users/user-context.ts';
 import type {Session} from './schemas.ts';
 import {sessions} from './tables.ts';
 
@@ -16,44 +13,54 @@ export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
-const upsertUserWithSession = definePreparedQuery(database => {
-  const user = database.$with('upserted_user').as(
-    database
-      .insert(users)
-      .values(createPlaceholders(users, ['email', 'timezone', 'createdAt']))
-      .onConflictDoUpdate({
-        target: users.email,
-        targetWhere: isNull(users.deleteRequestedAt),
-        set: {email: sql`excluded.email`},
-      })
-      .returning(),
-  );
-  const session = database.$with('inserted_session').as(
-    database.insert(sessions).values({
-      ...createPlaceholders(sessions, ['tokenHash', 'createdAt']),
-      userId: sql`(select ${user.id} from ${user})`,
-    }),
-  );
-  return database
-    .with(user, session)
-    .select()
-    .from(user)
-    .prepare('upsert_user_with_session');
+const upsertUserWithSession = defineBatchedWrite<{
+  email: string;
+  timezone: string;
+  tokenHash: string;
+  createdAt: Date;
+}>({
+  name: 'upsert_users_with_sessions',
+  inputTypes: {
+    email: 'text',
+    timezone: 'text',
+    tokenHash: 'text',
+    createdAt: 'timestamptz',
+  },
+  getKey: input => input.email,
+  auxiliaryStatements: {
+    upserted_users: `
+      insert into users (email, timezone, created_at)
+      select email, timezone, "createdAt" from input
+      on conflict (email) where delete_requested_at is null
+        do update set email = excluded.email
+      returning id, email`,
+    inserted_sessions: `
+      insert into sessions (token_hash, user_id, created_at)
+      select "tokenHash", id, "createdAt"
+      from input join upserted_users using (email)`,
+  },
+  text: 'select email as key from upserted_users',
 });
 
 /** Creates a session for a verified address. `timezone` applies to a new user only. */
 export async function createSession(
-  {clock, database, languageService}: Dependencies,
+  dependencies: Dependencies,
   {email, timezone}: {email: string; timezone: string},
 ): Promise<Session> {
+  const {clock, database, languageService} = dependencies;
   const token = randomBytes(32).toString('base64url');
-  const rows = await upsertUserWithSession(database).execute({
+  const tokenHash = hashToken(token);
+  await upsertUserWithSession(database, {
     email,
     timezone,
-    tokenHash: hashToken(token),
+    tokenHash,
     createdAt: clock.getCurrentTime(),
   });
-  return {token, user: serializeUser(getSingleRow(rows), languageService)};
+  const userContext = await findUserContextByTokenHash(dependencies, tokenHash);
+  if (!userContext) {
+    throw new ApiError('unauthorized', 'The user has been deleted.');
+  }
+  return {token, user: serializeUser(userContext.user, languageService)};
 }
 
 export async function deleteSession(

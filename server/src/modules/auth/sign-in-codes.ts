@@ -1,6 +1,5 @@
 import {createHmac, randomInt} from 'node:crypto';
-import {and, eq, gt, lt, notExists, sql} from 'drizzle-orm';
-import {definePreparedQuery, type Database} from '../../db/database.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import {enforceRateLimit} from '../../http/rate-limits.ts';
@@ -68,63 +67,40 @@ export async function sendCode(
     .onConflictDoUpdate({target: signInCodes.emailHash, set: values});
 }
 
-const matchesEmail = eq(signInCodes.emailHash, sql.placeholder('emailHash'));
-const matchesCode = eq(signInCodes.codeHash, sql.placeholder('codeHash'));
-const isUnexpired = gt(signInCodes.expiresAt, sql.placeholder('now'));
-const isUnlocked = lt(signInCodes.failureCount, MAX_FAILURE_COUNT);
-const isFailure = sql`not ${matchesCode} and ${isUnexpired}`;
-
 /**
  * Deletes an accepted code or counts a failure. It is one statement, so that
  * parallel tries can neither exceed the limit nor use a code twice.
  */
-const recordTry = definePreparedQuery(database => {
-  const accepted = database.$with('accepted').as(
-    database
-      .delete(signInCodes)
-      .where(and(matchesEmail, matchesCode, isUnexpired, isUnlocked))
-      .returning(),
-  );
-  const rejected = database.$with('rejected').as(
-    database
-      .update(signInCodes)
-      .set({
-        failureCount: sql`${signInCodes.failureCount} + (${isFailure})::int`,
-      })
-      .where(and(matchesEmail, notExists(database.select().from(accepted))))
-      .returning(),
-  );
-  return database
-    .with(accepted, rejected)
-    .select()
-    .from(accepted)
-    .fullJoin(rejected, sql`true`)
-    .prepare('record_sign_in_code_try');
+const recordTry = defineBatchedWrite<
+  {emailHash: string; codeHash: string; now: Date},
+  {outcome: 'accepted' | CodeRejection}
+>({
+  name: 'record_sign_in_code_tries',
+  inputTypes: {emailHash: 'text', codeHash: 'text', now: 'timestamptz'},
+  getKey: input => input.emailHash,
+  auxiliaryStatements: {
+    accepted: `
+      delete from sign_in_codes using input
+      where email_hash = input."emailHash" and code_hash = input."codeHash"
+        and expires_at > input.now and failure_count < ${MAX_FAILURE_COUNT}
+      returning email_hash as key`,
+    rejected: `
+      update sign_in_codes
+      set failure_count = failure_count
+        + (code_hash <> input."codeHash" and expires_at > input.now)::int
+      from input
+      where email_hash = input."emailHash"
+        and email_hash not in (select key from accepted)
+      returning email_hash as key, case
+        when failure_count >= ${MAX_FAILURE_COUNT} then 'code_locked'
+        when expires_at <= input.now then 'code_expired'
+        else 'code_invalid'
+      end as outcome`,
+  },
+  text: `
+    select key, 'accepted' as outcome from accepted
+    union all select key, outcome from rejected`,
 });
-
-async function checkCode(
-  database: Database,
-  emailHash: string,
-  codeHash: string,
-  now: Date,
-): Promise<CodeRejection | null> {
-  const [result] = await recordTry(database).execute({
-    emailHash,
-    codeHash,
-    now,
-  });
-  const {accepted, rejected} = result ?? {};
-  if (accepted) {
-    return null;
-  }
-  if (rejected && rejected.failureCount >= MAX_FAILURE_COUNT) {
-    return 'code_locked';
-  }
-  if (rejected && rejected.expiresAt <= now) {
-    return 'code_expired';
-  }
-  return 'code_invalid';
-}
 
 /** Deletes the address's code if `code` matches it, and throws otherwise. */
 export async function consumeCode(
@@ -133,13 +109,13 @@ export async function consumeCode(
   clientIp: string,
 ): Promise<void> {
   await enforceRateLimit(rateLimiters.verificationsPerIp, clientIp);
-  const rejection = await checkCode(
-    database,
-    computeKeyedHash(authSecret, email),
-    computeKeyedHash(authSecret, email, purpose, code),
-    clock.getCurrentTime(),
-  );
-  if (rejection) {
-    throw new ApiError(rejection, REJECTION_MESSAGES[rejection]);
+  const row = await recordTry(database, {
+    emailHash: computeKeyedHash(authSecret, email),
+    codeHash: computeKeyedHash(authSecret, email, purpose, code),
+    now: clock.getCurrentTime(),
+  });
+  const outcome = row?.outcome ?? 'code_invalid';
+  if (outcome !== 'accepted') {
+    throw new ApiError(outcome, REJECTION_MESSAGES[outcome]);
   }
 }

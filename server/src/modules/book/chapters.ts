@@ -1,13 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import {and, eq, isNull, sql, type Placeholder, type SQL} from 'drizzle-orm';
+import {and, eq, isNull} from 'drizzle-orm';
 import type {ChapterText} from '../../content/index.ts';
 import {countWords} from '../../content/text.ts';
-import {
-  definePreparedQuery,
-  type Database,
-  type QueryExecutor,
-} from '../../db/database.ts';
-import {createPlaceholders} from '../../db/placeholders.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
+import type {Database, QueryExecutor} from '../../db/database.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import {getChapterAudioText} from './audio-text.ts';
@@ -36,17 +32,19 @@ const EMPTY_TEXT_COLUMNS = {
   generatedAt: null,
 };
 
-const contentPlaceholders = createPlaceholders(chapters, [
-  'attemptIds',
-  'traits',
-  'imageKey',
-  'title',
-  'body',
-  'wordCount',
-  'audioUrl',
-  'source',
-  'generatedAt',
-]);
+const CONTENT_TYPES = {
+  attemptIds: 'jsonb',
+  traits: 'jsonb',
+  imageKey: 'text',
+  title: 'text',
+  body: 'text',
+  wordCount: 'int',
+  audioUrl: 'text',
+  source: 'text',
+  generatedAt: 'timestamptz',
+};
+
+type ContentColumn = keyof typeof CONTENT_TYPES;
 
 function buildTextColumns(
   chapterId: string,
@@ -62,22 +60,31 @@ function buildTextColumns(
   };
 }
 
-const insertChapter = definePreparedQuery(database =>
-  database
-    .insert(chapters)
-    .values({
-      ...createPlaceholders(chapters, [
-        'id',
-        'userId',
-        'pillId',
-        'completedAt',
-      ]),
-      ...contentPlaceholders,
-      order: sql`(select coalesce(max("order"), 0) + 1 from ${chapters} where user_id = ${sql.placeholder('userId')})`,
-    })
-    .onConflictDoNothing()
-    .prepare('insert_chapter'),
-);
+const insertChapter = defineBatchedWrite<
+  Pick<ChapterRow, 'id' | 'userId' | 'pillId' | 'completedAt' | ContentColumn>
+>({
+  name: 'insert_chapters',
+  inputTypes: {
+    id: 'uuid',
+    userId: 'uuid',
+    pillId: 'text',
+    completedAt: 'timestamptz',
+    ...CONTENT_TYPES,
+  },
+  getKey: input => input.userId,
+  text: `
+    insert into chapters (id, user_id, pill_id, completed_at, attempt_ids,
+      traits, image_key, title, body, word_count, audio_url, source,
+      generated_at, "order")
+    select id, "userId", "pillId", "completedAt", "attemptIds",
+      traits, "imageKey", title, body, "wordCount", "audioUrl", source,
+      "generatedAt",
+      (select coalesce(max("order"), 0) + 1 from chapters
+        where user_id = input."userId")
+    from input
+    on conflict do nothing
+    returning user_id as key`,
+});
 
 /**
  * Appends a chapter, which is only a title page when `writtenChapter` is null.
@@ -90,7 +97,7 @@ export async function appendChapter(
   writtenChapter: WrittenChapter | null,
 ): Promise<boolean> {
   const id = randomUUID();
-  const {rowCount} = await insertChapter(database).execute({
+  const row = await insertChapter(database, {
     id,
     userId,
     pillId,
@@ -101,7 +108,7 @@ export async function appendChapter(
       ? buildTextColumns(id, writtenChapter)
       : EMPTY_TEXT_COLUMNS),
   });
-  return rowCount === 1;
+  return row !== undefined;
 }
 
 /** Does nothing once the chapter has a body. */
@@ -117,29 +124,66 @@ export async function updateTitlePage(
 }
 
 /** The first text is revision 1. */
-export function getNextRevision({revision, wordCount}: ChapterVersion): number {
+function getNextRevision({revision, wordCount}: ChapterVersion): number {
   return wordCount === null ? 1 : revision + 1;
 }
 
-/** Matches the chapter until its text of `revision` has been stored. */
-export function awaitsRevision(
-  chapterId: string | Placeholder,
-  revision: number | Placeholder,
-): SQL {
-  return sql`${chapters.id} = ${chapterId} and (${chapters.body} is null or ${chapters.revision} < ${revision})`;
+/** Matches the chapter until its text of `input.revision` has been stored. */
+const AWAITS_REVISION = `
+  chapters.id = input.id
+  and (chapters.body is null or chapters.revision < input.revision)`;
+
+const updateChapterDeadline = defineBatchedWrite<
+  Pick<ChapterRow, 'id' | 'revision'> & {deadline: Date; now: Date}
+>({
+  name: 'update_chapter_deadlines',
+  inputTypes: {
+    id: 'uuid',
+    revision: 'int',
+    deadline: 'timestamptz',
+    now: 'timestamptz',
+  },
+  getKey: input => input.id,
+  text: `
+    update chapters set generation_deadline = input.deadline
+    from input
+    where ${AWAITS_REVISION}
+      and (generation_deadline is null or generation_deadline <= input.now)
+    returning chapters.id as key`,
+});
+
+/** Returns false for a pending chapter, and when a text has been stored since `chapter` was read. */
+export async function storeChapterDeadline(
+  executor: QueryExecutor,
+  chapter: ChapterVersion,
+  deadline: Date,
+  now: Date,
+): Promise<boolean> {
+  const row = await updateChapterDeadline(executor, {
+    id: chapter.id,
+    revision: getNextRevision(chapter),
+    deadline,
+    now,
+  });
+  return row !== undefined;
 }
 
-const updateChapterText = definePreparedQuery(database =>
-  database
-    .update(chapters)
-    .set({
-      ...contentPlaceholders,
-      ...createPlaceholders(chapters, ['revision']),
-      generationDeadline: null,
-    })
-    .where(awaitsRevision(sql.placeholder('id'), sql.placeholder('revision')))
-    .prepare('update_chapter_text'),
-);
+const updateChapterText = defineBatchedWrite<
+  Pick<ChapterRow, 'id' | 'revision' | ContentColumn>
+>({
+  name: 'update_chapter_texts',
+  inputTypes: {id: 'uuid', revision: 'int', ...CONTENT_TYPES},
+  getKey: input => input.id,
+  text: `
+    update chapters set revision = input.revision,
+      attempt_ids = input."attemptIds", traits = input.traits,
+      image_key = input."imageKey", title = input.title, body = input.body,
+      word_count = input."wordCount", audio_url = input."audioUrl",
+      source = input.source, generated_at = input."generatedAt",
+      generation_deadline = null
+    from input where ${AWAITS_REVISION}
+    returning chapters.id as key`,
+});
 
 /** Does nothing when a text has been stored since `chapter` was read. */
 export async function storeChapterText(
@@ -147,7 +191,7 @@ export async function storeChapterText(
   chapter: ChapterVersion,
   writtenChapter: WrittenChapter,
 ): Promise<void> {
-  await updateChapterText(executor).execute({
+  await updateChapterText(executor, {
     id: chapter.id,
     revision: getNextRevision(chapter),
     ...writtenChapter.outline,

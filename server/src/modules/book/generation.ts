@@ -1,4 +1,3 @@
-import {and, isNull, lte, or} from 'drizzle-orm';
 import type {Clock} from '../../clock.ts';
 import type {PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -16,14 +15,12 @@ import {
 } from './chapter-input.ts';
 import {
   appendChapter,
-  awaitsRevision,
-  getNextRevision,
+  storeChapterDeadline,
   storeChapterText,
   type ChapterVersion,
   type WrittenChapter,
 } from './chapters.ts';
 import {generateChapterJob} from './jobs.ts';
-import {chapters} from './tables.ts';
 
 export function buildTemplateChapter(
   {outline, templateText}: ChapterInput,
@@ -78,23 +75,16 @@ export async function startChapter(
       buildTemplateChapter(input, clock),
     );
   }
-  const isNotPending = or(
-    isNull(chapters.generationDeadline),
-    lte(chapters.generationDeadline, clock.getCurrentTime()),
-  );
   await enqueueGeneration(
     dependencies,
     generateChapterJob,
     {chapterId: chapter.id, deadline: generationDeadline.toISOString()},
     transaction =>
-      transaction
-        .update(chapters)
-        .set({generationDeadline})
-        .where(
-          and(
-            awaitsRevision(chapter.id, getNextRevision(chapter)),
-            isNotPending,
-          ),
-        ),
+      storeChapterDeadline(
+        transaction,
+        chapter,
+        generationDeadline,
+        clock.getCurrentTime(),
+      ),
   );
 }

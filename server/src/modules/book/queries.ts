@@ -1,17 +1,16 @@
-import {and, eq, sql} from 'drizzle-orm';
 import type {PillId} from '../../content/index.ts';
-import {defineBatchedQuery, type JsonRow} from '../../db/batched-query.ts';
 import {
-  definePreparedQuery,
-  getSingleRow,
-  type Database,
-} from '../../db/database.ts';
+  defineBatchedQuery,
+  formatUtcColumn,
+  type JsonRow,
+} from '../../db/batched-query.ts';
+import {getSingleRow, type Database} from '../../db/database.ts';
 import {ApiError} from '../../http/errors.ts';
 import {SELECT_NEWEST_RESULTS} from '../attempts/set-progress.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {requireReadableChapter} from './access.ts';
 import type {ReadingState} from './schemas.ts';
-import {chapters, type ChapterRow} from './tables.ts';
+import type {ChapterRow} from './tables.ts';
 
 export type ChapterSummary = JsonRow<Omit<ChapterRow, 'userId' | 'body'>>;
 
@@ -24,10 +23,12 @@ export interface BookRows {
 }
 
 const SELECT_CHAPTER_SUMMARIES = `
-  select id, pill_id as "pillId", "order", completed_at as "completedAt",
-    attempt_ids as "attemptIds", traits, title, image_key as "imageKey",
-    word_count as "wordCount", audio_url as "audioUrl", source, revision,
-    generated_at as "generatedAt", generation_deadline as "generationDeadline"
+  select id, pill_id as "pillId", "order", attempt_ids as "attemptIds", traits,
+    title, image_key as "imageKey", word_count as "wordCount",
+    audio_url as "audioUrl", source, revision,
+    ${formatUtcColumn('completed_at')} as "completedAt",
+    ${formatUtcColumn('generated_at')} as "generatedAt",
+    ${formatUtcColumn('generation_deadline')} as "generationDeadline"
   from chapters where user_id = input."userId"`;
 
 const selectBook = defineBatchedQuery<{userId: string}, BookRows>({
@@ -41,7 +42,7 @@ const selectBook = defineBatchedQuery<{userId: string}, BookRows>({
       ) as "chapterRows",
       (select state from (
         select chapter_id as "chapterId", revision, position, page,
-          page_count as "pageCount", read_at as "readAt"
+          page_count as "pageCount", ${formatUtcColumn('read_at')} as "readAt"
         from reading_states where user_id = input."userId"
       ) as state) as "readingState",
       array(
@@ -67,18 +68,18 @@ export function hasNewerResult(
   );
 }
 
-const selectChapter = definePreparedQuery(database =>
-  database
-    .select()
-    .from(chapters)
-    .where(
-      and(
-        eq(chapters.id, sql.placeholder('chapterId')),
-        eq(chapters.userId, sql.placeholder('userId')),
-      ),
-    )
-    .prepare('select_chapter'),
-);
+type ChapterWithBody = Pick<ChapterRow, 'id' | 'pillId' | 'title' | 'body'>;
+
+const selectChapter = defineBatchedQuery<
+  {userId: string; chapterId: string},
+  ChapterWithBody
+>({
+  name: 'select_chapter',
+  inputTypes: {userId: 'uuid', chapterId: 'uuid'},
+  text: `
+    select id, pill_id as "pillId", title, body from chapters
+    where user_id = input."userId" and id = input."chapterId"`,
+});
 
 const selectChapterSummary = defineBatchedQuery<
   {userId: string; chapterId: string},
@@ -96,15 +97,6 @@ function requireChapter<Row>([chapter]: Row[], chapterId: string): Row {
   return chapter;
 }
 
-async function getChapter(
-  database: Database,
-  userId: string,
-  chapterId: string,
-): Promise<ChapterRow> {
-  const rows = await selectChapter(database).execute({userId, chapterId});
-  return requireChapter(rows, chapterId);
-}
-
 export async function getChapterSummary(
   database: Database,
   userId: string,
@@ -118,8 +110,9 @@ export async function getReadableChapter(
   database: Database,
   {access, user}: UserContext,
   chapterId: string,
-): Promise<ChapterRow> {
-  const chapter = await getChapter(database, user.id, chapterId);
+): Promise<ChapterWithBody> {
+  const rows = await selectChapter(database, {userId: user.id, chapterId});
+  const chapter = requireChapter(rows, chapterId);
   requireReadableChapter(access, chapter);
   return chapter;
 }
@@ -132,14 +125,4 @@ export async function getReadableChapterSummary(
   const chapter = await getChapterSummary(database, user.id, chapterId);
   requireReadableChapter(access, chapter);
   return chapter;
-}
-
-/** Selects the text that a report quotes. */
-export async function selectChapterContent(
-  database: Database,
-  userId: string,
-  chapterId: string,
-): Promise<{content: object | null}[]> {
-  const {title, body, source} = await getChapter(database, userId, chapterId);
-  return body === null ? [] : [{content: {title, body, source}}];
 }

@@ -1,4 +1,3 @@
-import {formatUtc} from '../../clock.ts';
 import {composeIntroduction} from '../../content/index.ts';
 import type {GenerationStatus} from '../../generation/schemas.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
@@ -35,7 +34,7 @@ function serializeChapter(
     id: row.id,
     pillId: row.pillId,
     order: row.order,
-    completedAt: formatUtc(row.completedAt),
+    completedAt: row.completedAt,
     title: access.current.hasBook ? row.title : null,
     imageKey: row.imageKey,
     status: 'locked',
@@ -57,7 +56,7 @@ function serializeChapter(
     wordCount: row.wordCount,
     audioUrl: row.audioUrl,
     source: row.source,
-    generatedAt: row.generatedAt && formatUtc(row.generatedAt),
+    generatedAt: row.generatedAt,
   };
 }
 
@@ -81,10 +80,9 @@ function serializeIntroduction(
 
 /** A position in a text that has since been rewritten moves to that chapter's title page. */
 function serializeReadingState(
-  storedState: ReadingState,
+  state: ReadingState,
   chapterRows: ChapterSummary[],
 ): ReadingState {
-  const state = {...storedState, readAt: formatUtc(storedState.readAt)};
   const chapter = chapterRows.find(row => row.id === state.chapterId);
   return chapter && chapter.revision !== state.revision
     ? {...state, revision: chapter.revision, position: 0, page: 0}

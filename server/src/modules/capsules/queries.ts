@@ -1,52 +1,64 @@
-import {and, desc, eq, lt, sql} from 'drizzle-orm';
-import {definePreparedQuery} from '../../db/database.ts';
-import {capsules} from './tables.ts';
+import {defineBatchedQuery} from '../../db/batched-query.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
+import type {CapsuleRow, capsules} from './tables.ts';
 
 export const PAGE_SIZE = 10;
 
-const {id, date, quotaIndex, content, done} = capsules;
-const rowColumns = {id, date, quotaIndex, content, done};
-const belongsToUser = eq(capsules.userId, sql.placeholder('userId'));
+/** The columns of a `CapsuleRow`. */
+export const CAPSULE_COLUMNS =
+  'id, date, quota_index as "quotaIndex", content, done';
 
 /** Yields the `CapsuleRow`s of the date and of its week's free capsules, as a subquery of a batched query. */
 export const SELECT_WEEK_CAPSULES = `
-  select id, date, quota_index as "quotaIndex", content, done
-  from capsules
+  select ${CAPSULE_COLUMNS} from capsules
   where user_id = input."userId"
     and date between input."weekStart" and input."weekStart" + 6
     and (date = input.date or quota_index is not null)`;
 
-export const selectCapsulePage = definePreparedQuery(database =>
-  database
-    .select(rowColumns)
-    .from(capsules)
-    .where(and(belongsToUser, lt(date, sql.placeholder('cursor'))))
-    .orderBy(desc(date))
-    .limit(PAGE_SIZE + 1)
-    .prepare('select_capsule_page'),
-);
+export const selectCapsulePage = defineBatchedQuery<
+  {userId: string; cursor: string},
+  CapsuleRow
+>({
+  name: 'select_capsule_page',
+  inputTypes: {userId: 'uuid', cursor: 'date'},
+  text: `
+    select ${CAPSULE_COLUMNS} from capsules
+    where user_id = input."userId" and date < input.cursor
+    order by date desc limit ${PAGE_SIZE + 1}`,
+});
 
-export const insertCapsule = definePreparedQuery(database =>
-  database
-    .insert(capsules)
-    .values({
-      userId: sql.placeholder('userId'),
-      date: sql.placeholder('date'),
-      weekStart: sql.placeholder('weekStart'),
-      quotaIndex: sql.placeholder('quotaIndex'),
-      templateId: sql.placeholder('templateId'),
-      content: sql.placeholder('content'),
-    })
-    .onConflictDoNothing()
-    .returning(rowColumns)
-    .prepare('insert_capsule'),
-);
+/** Returns no row when the date or the quota index is taken. */
+export const insertCapsule = defineBatchedWrite<
+  Omit<typeof capsules.$inferSelect, 'id' | 'done'>,
+  CapsuleRow
+>({
+  name: 'insert_capsules',
+  inputTypes: {
+    userId: 'uuid',
+    date: 'date',
+    weekStart: 'date',
+    quotaIndex: 'int',
+    templateId: 'text',
+    content: 'jsonb',
+  },
+  getKey: input => input.userId,
+  text: `
+    insert into capsules (user_id, date, week_start, quota_index, template_id, content)
+    select "userId", date, "weekStart", "quotaIndex", "templateId", content
+    from input
+    on conflict do nothing
+    returning user_id as key, ${CAPSULE_COLUMNS}`,
+});
 
-export const updateCapsuleDone = definePreparedQuery(database =>
-  database
-    .update(capsules)
-    .set({done: sql`${sql.placeholder('done')}`})
-    .where(and(belongsToUser, eq(id, sql.placeholder('capsuleId'))))
-    .returning(rowColumns)
-    .prepare('update_capsule_done'),
-);
+export const updateCapsuleDone = defineBatchedWrite<
+  {userId: string; capsuleId: string; isDone: boolean},
+  CapsuleRow
+>({
+  name: 'update_capsules_done',
+  inputTypes: {userId: 'uuid', capsuleId: 'uuid', isDone: 'boolean'},
+  getKey: input => input.userId,
+  text: `
+    update capsules set done = input."isDone"
+    from input where user_id = input."userId" and id = input."capsuleId"
+    returning user_id as key, ${CAPSULE_COLUMNS}`,
+});

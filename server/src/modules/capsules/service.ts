@@ -61,7 +61,7 @@ export async function openCapsule(
     history,
     templates: catalog.templates.capsules,
     insertRow: (executor, values) =>
-      insertCapsule(executor).execute({
+      insertCapsule(executor, {
         ...values,
         userId: user.id,
         weekStart,
@@ -77,12 +77,12 @@ export async function setCapsuleDone(
   database: Database,
   userId: string,
   capsuleId: string,
-  done: boolean,
+  isDone: boolean,
 ): Promise<Capsule> {
-  const [row] = await updateCapsuleDone(database).execute({
+  const row = await updateCapsuleDone(database, {
     userId,
     capsuleId,
-    done,
+    isDone,
   });
   if (!row) {
     throw new ApiError('not_found', `Capsule ${capsuleId} was not found.`);
@@ -96,7 +96,7 @@ export async function listCapsules(
   userId: string,
   cursor = 'infinity',
 ): Promise<CapsulePage> {
-  const rows = await selectCapsulePage(database).execute({userId, cursor});
+  const rows = await selectCapsulePage(database, {userId, cursor});
   const cursorRow = rows.length > PAGE_SIZE ? rows[PAGE_SIZE - 1] : undefined;
   return {
     capsules: rows.slice(0, PAGE_SIZE).map(serializeCapsule),

@@ -28,7 +28,7 @@ interface DailyRequest<Kind extends DailyKind, Row> {
   insertRow: (
     executor: QueryExecutor,
     values: {templateId: string; content: DailyContent<Kind>},
-  ) => Promise<Row[]>;
+  ) => Promise<Row | undefined>;
 }
 
 /** Generates and stores one date's text within the request. Returns undefined after a conflict. */
@@ -51,7 +51,7 @@ export async function generateDailyContent<Kind extends DailyKind, Row>(
     source: ContentSource,
   ): Promise<void> => {
     const basis = source === 'ai' ? writerBasis : templateBasis;
-    [row] = await insertRow(executor, {
+    row = await insertRow(executor, {
       templateId: template.id,
       content: {...text, source, basis},
     });

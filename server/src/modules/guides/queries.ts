@@ -1,47 +1,43 @@
-import {and, eq, isNull, sql} from 'drizzle-orm';
 import {
   pairTraitsWithChoices,
   resolveAnswers,
   type GuideText,
   type PlayedSet,
 } from '../../content/index.ts';
-import {
-  definePreparedQuery,
-  type Database,
-  type QueryExecutor,
-} from '../../db/database.ts';
-import {createPlaceholders} from '../../db/placeholders.ts';
+import {defineBatchedQuery, formatUtcColumn} from '../../db/batched-query.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
+import type {Database, QueryExecutor} from '../../db/database.ts';
 import type {ContentSource} from '../../generation/schemas.ts';
-import {createAttemptNotFoundError} from '../attempts/queries.ts';
-import {attempts, type AttemptRow} from '../attempts/tables.ts';
+import {requireAttempt, type AttemptReference} from '../attempts/queries.ts';
+import type {AttemptRow} from '../attempts/tables.ts';
 import {requireUnlockedPill} from '../entitlements/access.ts';
 import type {UserContext} from '../users/user-context.ts';
-import {guides, type GuideRow, type StoredGuide} from './tables.ts';
-
-const {id, pillId, setIndex, setRevision, answers} = attempts;
-const attemptColumns = {id, pillId, setIndex, setRevision, answers};
+import type {GuideRow, StoredGuide} from './tables.ts';
 
 export interface AttemptWithGuide extends Pick<
   AttemptRow,
-  keyof typeof attemptColumns
+  'id' | 'pillId' | 'setIndex' | 'setRevision' | 'answers'
 > {
   /** Null when the guide has not been started. */
   guide: GuideRow | null;
 }
 
-const selectGuide = definePreparedQuery(database =>
-  database
-    .select({...attemptColumns, guide: guides})
-    .from(attempts)
-    .leftJoin(guides, eq(guides.attemptId, attempts.id))
-    .where(
-      and(
-        eq(attempts.id, sql.placeholder('attemptId')),
-        eq(attempts.userId, sql.placeholder('userId')),
-      ),
-    )
-    .prepare('select_guide'),
-);
+/** A column of a batched query on `attempts`, with the attempt's `GuideRow` or null. */
+export const GUIDE_COLUMN = `
+  (select guide from (
+    select attempt_id as "attemptId", content,
+      ${formatUtcColumn('guides.generation_deadline')} as "generationDeadline"
+    from guides where attempt_id = attempts.id
+  ) as guide) as guide`;
+
+const selectGuide = defineBatchedQuery<AttemptReference, AttemptWithGuide>({
+  name: 'select_guide',
+  inputTypes: {userId: 'uuid', attemptId: 'uuid'},
+  text: `
+    select id, pill_id as "pillId", set_index as "setIndex",
+      set_revision as "setRevision", answers, ${GUIDE_COLUMN}
+    from attempts where id = input."attemptId" and user_id = input."userId"`,
+});
 
 /** Throws for another user's attempt and for a locked pill. */
 export async function getAttemptWithGuide(
@@ -49,15 +45,10 @@ export async function getAttemptWithGuide(
   {access, user}: UserContext,
   attemptId: string,
 ): Promise<AttemptWithGuide> {
-  const [row] = await selectGuide(database).execute({
-    attemptId,
-    userId: user.id,
-  });
-  if (!row) {
-    throw createAttemptNotFoundError(attemptId);
-  }
-  requireUnlockedPill(access, row.pillId);
-  return row;
+  const rows = await selectGuide(database, {userId: user.id, attemptId});
+  const attempt = requireAttempt(rows, attemptId);
+  requireUnlockedPill(access, attempt.pillId);
+  return attempt;
 }
 
 export function buildGuide(
@@ -71,17 +62,21 @@ export function buildGuide(
   return {...text, strengthEvidence, source};
 }
 
-const upsertGuide = definePreparedQuery(database =>
-  database
-    .insert(guides)
-    .values(createPlaceholders(guides, ['attemptId', 'content']))
-    .onConflictDoUpdate({
-      target: guides.attemptId,
-      set: {content: sql`excluded.content`, generationDeadline: null},
-      setWhere: isNull(guides.content),
-    })
-    .prepare('upsert_guide'),
-);
+const upsertGuide = defineBatchedWrite<{
+  attemptId: string;
+  content: StoredGuide;
+}>({
+  name: 'upsert_guides',
+  inputTypes: {attemptId: 'uuid', content: 'jsonb'},
+  getKey: input => input.attemptId,
+  text: `
+    insert into guides (attempt_id, content)
+    select "attemptId", content from input
+    on conflict (attempt_id) do update
+      set content = excluded.content, generation_deadline = null
+      where guides.content is null
+    returning attempt_id as key`,
+});
 
 /** Returns false, and stores nothing, when the attempt already has a written guide. */
 export async function storeGuide(
@@ -89,6 +84,5 @@ export async function storeGuide(
   attemptId: string,
   content: StoredGuide,
 ): Promise<boolean> {
-  const {rowCount} = await upsertGuide(executor).execute({attemptId, content});
-  return rowCount === 1;
+  return Boolean(await upsertGuide(executor, {attemptId, content}));
 }

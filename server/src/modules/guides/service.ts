@@ -85,8 +85,8 @@ async function startGuide(
     dependencies,
     generateGuideJob,
     {attemptId, deadline: generationDeadline.toISOString()},
-    transaction =>
-      transaction
+    async transaction => {
+      const {rowCount} = await transaction
         .insert(guides)
         .values({attemptId, generationDeadline})
         .onConflictDoUpdate({
@@ -97,7 +97,9 @@ async function startGuide(
             guides.generationDeadline,
             clock.getCurrentTime(),
           ),
-        }),
+        });
+      return rowCount === 1;
+    },
   );
   return getStartedGuide(database, userContext, attemptId);
 }

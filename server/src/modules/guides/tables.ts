@@ -1,4 +1,5 @@
 import {jsonb, pgTable, timestamp, uuid} from 'drizzle-orm/pg-core';
+import type {JsonRow} from '../../db/batched-query.ts';
 import {attempts} from '../attempts/tables.ts';
 import type {Guide} from './schemas.ts';
 
@@ -15,4 +16,4 @@ export const guides = pgTable('guides', {
   generationDeadline: timestamp({withTimezone: true}),
 });
 
-export type GuideRow = typeof guides.$inferSelect;
+export type GuideRow = JsonRow<typeof guides.$inferSelect>;

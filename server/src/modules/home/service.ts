@@ -1,5 +1,4 @@
 import {getDateEnd} from '../../calendar/local-date.ts';
-import {formatUtc} from '../../clock.ts';
 import {PILL_IDS, type PillId} from '../../content/index.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {getGenerationStatus} from '../../generation/generation-jobs.ts';
@@ -16,8 +15,7 @@ function getUnfinishedStatus(
   generationDeadline: string | null,
   now: Date,
 ): 'submitted' | 'failed' {
-  const deadline = generationDeadline ? new Date(generationDeadline) : null;
-  return getGenerationStatus(null, deadline, now) === 'pending'
+  return getGenerationStatus(null, generationDeadline, now) === 'pending'
     ? 'submitted'
     : 'failed';
 }
@@ -34,7 +32,7 @@ function getPillProgress(
       setIndex,
       title,
       traits,
-      submittedAt: formatUtc(submittedAt),
+      submittedAt,
     }));
   return {
     id: pillId,

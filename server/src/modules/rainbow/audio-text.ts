@@ -17,7 +17,7 @@ export const resolveRainbowAudioTexts: AudioTextResolver = async (
   {access, user},
   contentId,
 ) => {
-  const [row] = await selectRainbowDay(database).execute({
+  const [row] = await selectRainbowDay(database, {
     userId: user.id,
     contentId,
   });

@@ -100,8 +100,8 @@ export async function openRainbowSlot(
   const storeOpenedSlot = (
     executor: QueryExecutor,
     {templateId, content}: Pick<RainbowRow, 'templateId' | 'content'>,
-  ): Promise<RainbowRow[]> =>
-    upsertOpenedSlot(executor).execute({
+  ): Promise<RainbowRow | undefined> =>
+    upsertOpenedSlot(executor, {
       userId: userContext.user.id,
       date,
       slot,
@@ -112,7 +112,7 @@ export async function openRainbowSlot(
 
   const existingRow = rows.find(row => row.date === date);
   const storedRow = existingRow
-    ? (await storeOpenedSlot(database, existingRow)).at(0)
+    ? await storeOpenedSlot(database, existingRow)
     : await generateDailyContent(dependencies, userContext, {
         kind: 'rainbow',
         date,

@@ -1,49 +1,60 @@
-import {and, eq} from 'drizzle-orm';
-import type {Database} from '../../db/database.ts';
+import {defineBatchedQuery, type BatchedQuery} from '../../db/batched-query.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {ContentKind} from '../../generation/output-schemas.ts';
 import {ApiError} from '../../http/errors.ts';
-import {attempts} from '../attempts/tables.ts';
-import {selectChapterContent} from '../book/queries.ts';
-import {capsules} from '../capsules/tables.ts';
-import {guides} from '../guides/tables.ts';
-import {rainbowDays} from '../rainbow/tables.ts';
 import type {ReportSubmission} from './schemas.ts';
-import {reports} from './tables.ts';
+import type {reports} from './tables.ts';
 
-type ContentQuery = (
-  database: Database,
-  userId: string,
-  contentId: string,
-) => Promise<{content: object | null}[]>;
+type ContentQuery = BatchedQuery<
+  {userId: string; contentId: string},
+  {content: object | null}
+>;
 
-/** Each query selects content only when it is the user's own. */
+/** The query yields content only when it is the user's own. */
+function defineContentQuery(kind: ContentKind, select: string): ContentQuery {
+  return defineBatchedQuery({
+    name: `select_reported_${kind}`,
+    inputTypes: {userId: 'uuid', contentId: 'uuid'},
+    text: `${select} where id = input."contentId" and user_id = input."userId"`,
+  });
+}
+
 const contentQueries: Record<ContentKind, ContentQuery> = {
-  card: (database, userId, contentId) =>
-    database
-      .select({content: attempts.card})
-      .from(attempts)
-      .where(and(eq(attempts.id, contentId), eq(attempts.userId, userId))),
-  guide: (database, userId, contentId) =>
-    database
-      .select({content: guides.content})
-      .from(guides)
-      .innerJoin(attempts, eq(attempts.id, guides.attemptId))
-      .where(and(eq(attempts.id, contentId), eq(attempts.userId, userId))),
-  chapter: selectChapterContent,
-  capsule: (database, userId, contentId) =>
-    database
-      .select({content: capsules.content})
-      .from(capsules)
-      .where(and(eq(capsules.id, contentId), eq(capsules.userId, userId))),
-  rainbow: (database, userId, contentId) =>
-    database
-      .select({content: rainbowDays.content})
-      .from(rainbowDays)
-      .where(
-        and(eq(rainbowDays.id, contentId), eq(rainbowDays.userId, userId)),
-      ),
+  card: defineContentQuery('card', 'select card as content from attempts'),
+  guide: defineContentQuery(
+    'guide',
+    'select content from guides join attempts on id = attempt_id',
+  ),
+  chapter: defineContentQuery(
+    'chapter',
+    `select case when body is not null
+       then json_build_object('title', title, 'body', body, 'source', source)
+     end as content from chapters`,
+  ),
+  capsule: defineContentQuery('capsule', 'select content from capsules'),
+  rainbow: defineContentQuery('rainbow', 'select content from rainbow_days'),
 };
+
+const insertReport = defineBatchedWrite<typeof reports.$inferInsert>({
+  name: 'insert_reports',
+  inputTypes: {
+    id: 'uuid',
+    userId: 'uuid',
+    contentKind: 'text',
+    contentId: 'uuid',
+    content: 'jsonb',
+    reason: 'text',
+    createdAt: 'timestamptz',
+  },
+  getKey: input => input.userId,
+  text: `
+    insert into reports (id, user_id, content_kind, content_id, content, reason, created_at)
+    select id, "userId", "contentKind", "contentId", content, reason, "createdAt"
+    from input
+    on conflict do nothing
+    returning user_id as key`,
+});
 
 export async function submitReport(
   {clock, database}: Dependencies,
@@ -52,7 +63,10 @@ export async function submitReport(
   submission: ReportSubmission,
 ): Promise<void> {
   const {contentKind, contentId} = submission;
-  const [row] = await contentQueries[contentKind](database, userId, contentId);
+  const [row] = await contentQueries[contentKind](database, {
+    userId,
+    contentId,
+  });
   const content = row?.content;
   if (!content) {
     throw new ApiError(
@@ -60,14 +74,11 @@ export async function submitReport(
       `The ${contentKind} ${contentId} was not found.`,
     );
   }
-  await database
-    .insert(reports)
-    .values({
-      ...submission,
-      id: reportId,
-      userId,
-      content,
-      createdAt: clock.getCurrentTime(),
-    })
-    .onConflictDoNothing();
+  await insertReport(database, {
+    ...submission,
+    id: reportId,
+    userId,
+    content,
+    createdAt: clock.getCurrentTime(),
+  });
 }

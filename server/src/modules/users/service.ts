@@ -95,12 +95,11 @@ export async function requestUserDeletion(
   {clock, database, jobQueue}: Dependencies,
   userId: string,
 ): Promise<void> {
-  await database.transaction(async transaction => {
-    await transaction.$client.query({
-      name: 'deactivate_user',
-      text: DEACTIVATE_USER,
-      values: [userId, clock.getCurrentTime()],
-    });
-    await enqueueJob(jobQueue, deleteUsersJob, {}, transaction);
+  await database.$client.query({
+    name: 'deactivate_user',
+    text: DEACTIVATE_USER,
+    values: [userId, clock.getCurrentTime()],
   });
+  // If the process ends before this, the job's hourly run deletes the user.
+  await enqueueJob(jobQueue, deleteUsersJob, {});
 }
