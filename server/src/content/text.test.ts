@@ -1,5 +1,15 @@
 import {describe, expect, it} from 'vitest';
-import {normalizeText, splitSentences} from './text.ts';
+import {countWords, normalizeText, splitSentences} from './text.ts';
+
+describe('countWords', () => {
+  it.each([
+    ['', 0],
+    ['It’s half-past nine.', 3],
+    [' One paragraph.\n\nAnother  one. ', 4],
+  ])('counts the words of %j', (text, expected) => {
+    expect(countWords(text)).toBe(expected);
+  });
+});
 
 describe('normalizeText', () => {
   it.each([

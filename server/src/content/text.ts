@@ -1,5 +1,15 @@
+/** Words are separated by spaces and line feeds. Matching or splitting would allocate a string for each. */
 export function countWords(text: string): number {
-  return text.match(/\S+/g)?.length ?? 0;
+  let wordCount = 0;
+  let isInWord = false;
+  for (let index = 0; index < text.length; index++) {
+    const isSeparator = text[index] === ' ' || text[index] === '\n';
+    if (!isSeparator && !isInWord) {
+      wordCount++;
+    }
+    isInWord = !isSeparator;
+  }
+  return wordCount;
 }
 
 export function splitSentences(text: string): string[] {
