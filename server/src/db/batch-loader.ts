@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import {definePreparedQuery, type QueryExecutor} from './database.ts';
+import {definePreparedQuery} from './database.ts';
 
 /** Small enough that a burst of requests still runs on several connections. */
 const MAX_BATCH_SIZE = 8;
@@ -22,14 +22,14 @@ export function buildInputQuery<Input>(inputTypes: InputTypes<Input>): string {
  * Passes the calls made in one turn of the event loop to `runBatch` together,
  * because a round trip costs more than an index scan. Nothing is cached.
  */
-export function defineBatchLoader<Input, Output>(
+export function defineBatchLoader<Executor extends object, Input, Output>(
   runBatch: (
-    executor: QueryExecutor,
+    executor: Executor,
     inputs: readonly Input[],
   ) => Promise<(Output | Error)[]>,
-): (executor: QueryExecutor, input: Input) => Promise<Output> {
+): (executor: Executor, input: Input) => Promise<Output> {
   const getLoader = definePreparedQuery(
-    executor =>
+    (executor: Executor) =>
       new DataLoader<Input, Output>(inputs => runBatch(executor, inputs), {
         cache: false,
         maxBatchSize: MAX_BATCH_SIZE,

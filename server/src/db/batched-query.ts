@@ -41,12 +41,14 @@ export function defineBatchedQuery<Input, Row>({
     from (${buildInputQuery(inputTypes)}) as input
     order by ordinality`;
 
-  return defineBatchLoader<Input, Row[]>(async ({$client}, inputs) => {
-    const {rows} = await $client.query<{outputs: Row[]}>({
-      name,
-      text: batchText,
-      values: [JSON.stringify(inputs)],
-    });
-    return rows.map(row => row.outputs);
-  });
+  return defineBatchLoader<Database, Input, Row[]>(
+    async ({$client}, inputs) => {
+      const {rows} = await $client.query<{outputs: Row[]}>({
+        name,
+        text: batchText,
+        values: [JSON.stringify(inputs)],
+      });
+      return rows.map(row => row.outputs);
+    },
+  );
 }

@@ -65,19 +65,21 @@ export function defineBatchedWrite<Input, Row = object>({
     );
   }
 
-  return defineBatchLoader<Input, Row | undefined>(async (executor, inputs) => {
-    if (new Set(inputs.map(getKey)).size < inputs.length) {
-      return writeSeparately(executor, inputs);
-    }
-    try {
-      return await writeTogether(executor, inputs);
-    } catch (error) {
-      // After a connection error, the statement may have been committed.
-      if (inputs.length === 1 || isConnectionError(error)) {
-        throw error;
+  return defineBatchLoader<QueryExecutor, Input, Row | undefined>(
+    async (executor, inputs) => {
+      if (new Set(inputs.map(getKey)).size < inputs.length) {
+        return writeSeparately(executor, inputs);
       }
-      // The statement was rolled back, and only the input that caused it may fail.
-      return writeSeparately(executor, inputs);
-    }
-  });
+      try {
+        return await writeTogether(executor, inputs);
+      } catch (error) {
+        // After a connection error, the statement may have been committed.
+        if (inputs.length === 1 || isConnectionError(error)) {
+          throw error;
+        }
+        // The statement was rolled back, and only the input that caused it may fail.
+        return writeSeparately(executor, inputs);
+      }
+    },
+  );
 }

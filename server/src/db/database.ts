@@ -73,7 +73,7 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
 /** Builds a query once per database or transaction instead of once per call. */
 export function definePreparedQuery<
   Query,
-  Executor extends QueryExecutor = QueryExecutor,
+  Executor extends object = QueryExecutor,
 >(prepareQuery: (database: Executor) => Query): (database: Executor) => Query {
   const queries = new WeakMap<Executor, Query>();
   return database => {

@@ -6,7 +6,8 @@ import type {ErrorCode, ErrorStatus} from '../../http/errors.ts';
 import type {PublicEnv} from '../../http/router.ts';
 import {emailSchema, signInCodeSchema} from '../auth/schemas.ts';
 import {consumeCode, sendCode} from '../auth/sign-in-codes.ts';
-import {findUserByEmail, requestUserDeletion} from '../users/service.ts';
+import {requestUserDeletion} from '../users/deletion.ts';
+import {findUserByEmail} from '../users/service.ts';
 import {
   CONFIRMATION_PATH,
   renderCodeForm,

@@ -1,6 +1,7 @@
 import {createRouter} from '../../http/router.ts';
+import {requestUserDeletion} from './deletion.ts';
 import {deleteUserRoute, getUserRoute, updateUserRoute} from './routes.ts';
-import {requestUserDeletion, serializeUser, updateUser} from './service.ts';
+import {serializeUser, updateUser} from './service.ts';
 
 export const usersRouter = createRouter();
 

@@ -6,9 +6,7 @@ import type {Database} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import type {LanguageService} from '../../generation/language-service.ts';
 import {ApiError} from '../../http/errors.ts';
-import {enqueueJob} from '../../jobs/job-queue.ts';
 import {isConsentRequired} from './consent.ts';
-import {deleteUsersJob} from './jobs.ts';
 import type {User, UserUpdate} from './schemas.ts';
 import {users, type UserRow} from './tables.ts';
 
@@ -85,21 +83,4 @@ export async function updateUser(
     throw new ApiError('unauthorized', 'The user has been deleted.');
   }
   return updatedUser;
-}
-
-const DEACTIVATE_USER = `
-  with deleted_sessions as (delete from sessions where user_id = $1)
-  update users set delete_requested_at = $2 where id = $1`;
-
-export async function requestUserDeletion(
-  {clock, database, jobQueue}: Dependencies,
-  userId: string,
-): Promise<void> {
-  await database.$client.query({
-    name: 'deactivate_user',
-    text: DEACTIVATE_USER,
-    values: [userId, clock.getCurrentTime()],
-  });
-  // If the process ends before this, the job's hourly run deletes the user.
-  await enqueueJob(jobQueue, deleteUsersJob, {});
 }
