@@ -108,6 +108,20 @@ describe('position', () => {
     expect(queryCurrentPage().getByText('2 of 20')).toBeVisible();
   });
 
+  it('keeps a page that was still turning when the reader closed', async () => {
+    await openLoveChapter();
+    await fireEvent(
+      screen.getByRole('button', {name: 'Next page'}),
+      'accessibilityTap',
+    );
+    await advanceTime(50);
+
+    await pressButton('Back');
+    await openReader('Continue reading');
+
+    expect(queryCurrentPage().getByText('1 of 20')).toBeVisible();
+  });
+
   it('uploads only the last page that was read offline', async () => {
     const {device} = await openLoveChapter();
     await device.setOnline(false);

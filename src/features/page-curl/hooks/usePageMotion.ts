@@ -23,6 +23,8 @@ export interface PageMotionOptions {
   size: PageSize;
   turnState: SharedValue<TurnState>;
   isInitiallyTurned: boolean;
+  /** A worklet. Also called when the animation is interrupted or the page is unmounted. */
+  onAnimationEnd: () => void;
 }
 
 interface PageMotion {
@@ -40,6 +42,7 @@ export function usePageMotion({
   size,
   turnState,
   isInitiallyTurned,
+  onAnimationEnd,
 }: PageMotionOptions): PageMotion {
   const progress = useSharedValue(isInitiallyTurned ? 1 : 0);
   // A tap turns the page by its bottom corner.
@@ -55,16 +58,17 @@ export function usePageMotion({
       if (typeof target !== 'number') {
         progress.set(getDragProgress(size, target));
         anchor.set(getDragAnchor(size, target));
-      } else if (target !== previousTarget) {
+      } else if (target !== (previousTarget ?? progress.get())) {
         const distance = Math.abs(target - progress.get());
+        const timing = {
+          duration: Math.max(FULL_TURN_DURATION_MS * distance, MIN_DURATION_MS),
+          easing: Easing.out(Easing.quad),
+          reduceMotion: ReduceMotion.Never,
+        };
         progress.set(
-          withTiming(target, {
-            duration: Math.max(
-              FULL_TURN_DURATION_MS * distance,
-              MIN_DURATION_MS,
-            ),
-            easing: Easing.out(Easing.quad),
-            reduceMotion: ReduceMotion.Never,
+          withTiming(target, timing, () => {
+            // This callback runs before the animation's last frame is drawn.
+            requestAnimationFrame(onAnimationEnd);
           }),
         );
       }

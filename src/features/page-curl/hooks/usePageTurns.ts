@@ -1,4 +1,4 @@
-import {useLayoutEffect, useRef} from 'react';
+import {useCallback, useLayoutEffect, useRef} from 'react';
 import {usePanGesture, type PanGesture} from 'react-native-gesture-handler';
 import {useSharedValue, type SharedValue} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -21,15 +21,20 @@ export interface PageTurnOptions {
   /** Ascending, and stable for a page while others are added or removed. */
   pageIds: number[];
   currentPageId: number;
-  onPageChange: (pageId: number) => void;
+  /** Called as a page is released or tapped. It must cause no render, because the page is still moving. */
+  onTurnStart: (pageId: number) => void;
+  /** Called once the page lies still, or the next turn starts. It must update `currentPageId`. */
+  onTurnEnd: (pageId: number) => void;
 }
 
 interface PageTurns {
-  /** Owned by the UI thread, so it runs ahead of React during fast swipes. */
+  /** Owned by the UI thread, so it runs ahead of React until a turn ends. */
   turnState: SharedValue<TurnState>;
   panGesture: PanGesture;
   /** A worklet. */
   turnPage: (direction: TurnDirection) => void;
+  /** A worklet with a stable identity. */
+  endTurn: () => void;
 }
 
 export const DRAG_ACTIVATION_DISTANCE = 8;
@@ -38,7 +43,8 @@ export function usePageTurns({
   size,
   pageIds,
   currentPageId,
-  onPageChange,
+  onTurnStart,
+  onTurnEnd,
 }: PageTurnOptions): PageTurns {
   const turnState = useSharedValue<TurnState>({currentPageId, drag: null});
   const touchStart = useSharedValue<Point>({x: 0, y: 0});
@@ -52,10 +58,29 @@ export function usePageTurns({
     }
   }, [currentPageId, turnState]);
 
-  const reportPageChange = (pageId: number): void => {
-    reportedPageId.current = pageId;
-    onPageChange(pageId);
+  const handleTurnEnd = (pageId: number): void => {
+    if (!pageIds.includes(pageId)) {
+      // The page was removed during the turn.
+      turnState.set({currentPageId, drag: null});
+    } else if (pageId !== reportedPageId.current) {
+      reportedPageId.current = pageId;
+      onTurnEnd(pageId);
+    }
   };
+  // An animation keeps the callback that it started with, which must see the latest props.
+  const latestHandleTurnEnd = useRef(handleTurnEnd);
+  useLayoutEffect(() => {
+    latestHandleTurnEnd.current = handleTurnEnd;
+  });
+  const reportTurnEnd = useCallback(
+    (pageId: number) => latestHandleTurnEnd.current(pageId),
+    [],
+  );
+
+  const endTurn = useCallback(() => {
+    'worklet';
+    scheduleOnRN(reportTurnEnd, turnState.get().currentPageId);
+  }, [reportTurnEnd, turnState]);
 
   const findAdjacentPageId = (direction: TurnDirection): number | undefined => {
     'worklet';
@@ -66,8 +91,10 @@ export function usePageTurns({
     'worklet';
     const pageId = findAdjacentPageId(direction);
     if (pageId !== undefined) {
+      // Ends a previous turn that is still animating, so that React mounts the pages ahead.
+      endTurn();
+      scheduleOnRN(onTurnStart, pageId);
       turnState.set({currentPageId: pageId, drag: null});
-      scheduleOnRN(reportPageChange, pageId);
     }
   };
 
@@ -102,17 +129,13 @@ export function usePageTurns({
     },
     onDeactivate: ({canceled, velocityX}) => {
       'worklet';
-      const state = turnState.get();
-      turnState.set({...state, drag: null});
-      if (
-        state.drag &&
-        !canceled &&
-        shouldCompleteTurn(size, state.drag, velocityX)
-      ) {
-        turnPage(state.drag.direction);
+      const {drag} = turnState.get();
+      if (drag && !canceled && shouldCompleteTurn(size, drag, velocityX)) {
+        turnPage(drag.direction);
       }
+      turnState.set({...turnState.get(), drag: null});
     },
   });
 
-  return {turnState, panGesture, turnPage};
+  return {turnState, panGesture, turnPage, endTurn};
 }

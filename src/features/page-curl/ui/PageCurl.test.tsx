@@ -1,5 +1,5 @@
 import {act, render} from '@testing-library/react-native';
-import {Profiler} from 'react';
+import {Profiler, useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {GestureHandlerRootView, State} from 'react-native-gesture-handler';
 import {
@@ -7,33 +7,51 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 
+import {advanceTime} from '../../../../test/advanceTime';
 import {i18n} from '../../../shared/config';
 import {PageCurl} from './PageCurl';
 
-/** The current page stays at 1, as when React has yet to render a reported change. */
 async function renderPageCurl() {
-  jest.useFakeTimers();
-  const handlers = {onRender: jest.fn(), onPageChange: jest.fn()};
-  await render(
-    <GestureHandlerRootView>
-      <I18nextProvider i18n={i18n}>
-        <Profiler id="pages" onRender={handlers.onRender}>
-          <PageCurl
-            size={{width: 400, height: 800}}
-            pageIds={[1, 2, 10]}
-            currentPageId={1}
-            edgeInsets={{top: 0, bottom: 0}}
-            renderPage={() => null}
-            onPageChange={handlers.onPageChange}
-          />
-        </Profiler>
-      </I18nextProvider>
-    </GestureHandlerRootView>,
-  );
+  const handlers = {
+    onRender: jest.fn(),
+    onTurnStart: jest.fn(),
+    onTurnEnd: jest.fn(),
+  };
+  const Book = ({pageIds = [1, 2, 10], width = 400}) => {
+    const [currentPageId, setCurrentPageId] = useState(1);
+    return (
+      <GestureHandlerRootView>
+        <I18nextProvider i18n={i18n}>
+          <Profiler id="pages" onRender={handlers.onRender}>
+            <PageCurl
+              key={width}
+              size={{width, height: 800}}
+              pageIds={pageIds}
+              currentPageId={currentPageId}
+              edgeInsets={{top: 0, bottom: 0}}
+              renderPage={() => null}
+              onTurnStart={handlers.onTurnStart}
+              onTurnEnd={pageId => {
+                handlers.onTurnEnd(pageId);
+                setCurrentPageId(pageId);
+              }}
+            />
+          </Profiler>
+        </I18nextProvider>
+      </GestureHandlerRootView>
+    );
+  };
+  const {rerender} = await render(<Book />);
+  await advanceTime();
   handlers.onRender.mockClear();
-  return handlers;
+  return {
+    ...handlers,
+    setProps: (props: Parameters<typeof Book>[0]) =>
+      rerender(<Book {...props} />),
+  };
 }
 
+/** Resolves while the page is still moving. */
 function swipeToNextPage() {
   return act(async () => {
     fireGestureHandler(getByGestureTestId('page-pan'), [
@@ -46,21 +64,62 @@ function swipeToNextPage() {
   });
 }
 
-it('turns a page without a React render', async () => {
-  const {onPageChange, onRender} = await renderPageCurl();
+it('does not render while a page moves', async () => {
+  const {onTurnStart, onRender} = await renderPageCurl();
 
   await swipeToNextPage();
 
-  expect(onPageChange).toHaveBeenCalledWith(2);
+  expect(onTurnStart).toHaveBeenCalledWith(2);
   expect(onRender).not.toHaveBeenCalled();
 });
 
+it('renders once after the animation', async () => {
+  const {onTurnEnd, onRender} = await renderPageCurl();
+  await swipeToNextPage();
+
+  await advanceTime();
+
+  expect(onTurnEnd.mock.calls).toEqual([[2]]);
+  expect(onRender).toHaveBeenCalledTimes(1);
+});
+
+it('ends a turn early when the next one starts', async () => {
+  const {onTurnEnd} = await renderPageCurl();
+  await swipeToNextPage();
+
+  await swipeToNextPage();
+
+  expect(onTurnEnd.mock.calls).toEqual([[2]]);
+});
+
 it('counts swipes ahead of React and stops at the last page', async () => {
-  const {onPageChange} = await renderPageCurl();
+  const {onTurnStart} = await renderPageCurl();
 
   await swipeToNextPage();
   await swipeToNextPage();
   await swipeToNextPage();
 
-  expect(onPageChange.mock.calls).toEqual([[2], [10]]);
+  expect(onTurnStart.mock.calls).toEqual([[2], [10]]);
+});
+
+it('ends a turn that a new layout interrupts', async () => {
+  const {onTurnEnd, setProps} = await renderPageCurl();
+  await swipeToNextPage();
+
+  await setProps({width: 320});
+  await advanceTime();
+
+  expect(onTurnEnd.mock.calls).toEqual([[2]]);
+});
+
+it('abandons a turn whose page is removed', async () => {
+  const {onTurnEnd, setProps} = await renderPageCurl();
+  await swipeToNextPage();
+  await setProps({pageIds: [1, 10]});
+  await advanceTime();
+
+  await swipeToNextPage();
+  await advanceTime();
+
+  expect(onTurnEnd.mock.calls).toEqual([[10]]);
 });

@@ -22,16 +22,13 @@ export const PageCurl: FC<PageCurlProps> = ({
   ...turnOptions
 }) => {
   const {size, pageIds, currentPageId} = turnOptions;
-  const {turnState, panGesture, turnPage} = usePageTurns(turnOptions);
+  const {turnState, panGesture, turnPage, endTurn} = usePageTurns(turnOptions);
   const currentIndex = pageIds.indexOf(currentPageId);
-  // Deferred, so that mounting a preloaded page delays neither the first frame nor a turn.
-  const settledPageId = useDeferredValue<number | null>(currentPageId, null);
-  const mountedPageIds = pageIds.filter((_, index) =>
-    settledPageId === null
-      ? index === currentIndex
-      : Math.abs(index - currentIndex) <= 1 ||
-        Math.abs(index - pageIds.indexOf(settledPageId)) <=
-          PRELOADED_PAGE_COUNT,
+  // The first frame waits only for the front of the current page.
+  const isFirstRender = useDeferredValue(false, true);
+  const preloadedPageCount = isFirstRender ? 0 : PRELOADED_PAGE_COUNT;
+  const mountedPageIds = pageIds.filter(
+    (_, index) => Math.abs(index - currentIndex) <= preloadedPageCount,
   );
 
   return (
@@ -45,7 +42,9 @@ export const PageCurl: FC<PageCurlProps> = ({
             turnState={turnState}
             isInitiallyTurned={pageId < currentPageId}
             isCurrent={pageId === currentPageId}
+            hasBack={!isFirstRender}
             renderPage={renderPage}
+            onAnimationEnd={endTurn}
           />
         ))}
         <PageEdgeButton

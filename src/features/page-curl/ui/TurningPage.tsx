@@ -1,4 +1,4 @@
-import {memo, useDeferredValue, type FC, type ReactNode} from 'react';
+import {memo, type FC, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -18,15 +18,15 @@ export type PageRenderer = (
 
 interface TurningPageProps extends PageMotionOptions {
   isCurrent: boolean;
+  hasBack: boolean;
   renderPage: PageRenderer;
 }
 
 export const TurningPage: FC<TurningPageProps> = memo(
-  ({isCurrent, renderPage, ...motionOptions}) => {
+  ({isCurrent, hasBack, renderPage, ...motionOptions}) => {
     const {pageId, size} = motionOptions;
     const {colors} = useTheme();
     const isMotionReduced = useReducedMotion();
-    const isBackMounted = useDeferredValue(true, false);
     const {progress, fold} = usePageMotion(motionOptions);
 
     const opacityStyle = useAnimatedStyle(() => ({
@@ -57,7 +57,7 @@ export const TurningPage: FC<TurningPageProps> = memo(
             <FoldClip size={size} fold={fold} side="front">
               {front}
             </FoldClip>
-            {isBackMounted && (
+            {hasBack && (
               <PageBack size={size} fold={fold}>
                 {renderPage(pageId, false)}
               </PageBack>

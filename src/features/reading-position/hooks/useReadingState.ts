@@ -1,4 +1,6 @@
-import {skipToken, useQuery, useQueryClient} from '@tanstack/react-query';
+import {useFocusEffect} from '@react-navigation/native';
+import {useQueryClient} from '@tanstack/react-query';
+import {useCallback, useState} from 'react';
 
 import type {Book, ReadingState} from '../../../shared/api';
 import {useEnqueueWrite} from '../../offline-queue';
@@ -7,12 +9,21 @@ import {selectLatestState} from '../lib/selectReadingState';
 /** Cached apart from the book, so that a page turn does not store every chapter again. */
 const LOCAL_STATE_QUERY_KEY = ['readingState'];
 
-/** The most recently read position, on this phone or another. */
+/**
+ * The most recently read position, on this phone or another. This phone's is read when the screen
+ * gains focus, so that saving it during a page turn causes no render.
+ */
 export function useReadingState(book: Book): ReadingState | null {
-  const {data: localState = null} = useQuery<ReadingState>({
-    queryKey: LOCAL_STATE_QUERY_KEY,
-    queryFn: skipToken,
-  });
+  const queryClient = useQueryClient();
+  const getLocalState = useCallback(
+    () => queryClient.getQueryData<ReadingState>(LOCAL_STATE_QUERY_KEY) ?? null,
+    [queryClient],
+  );
+  const [localState, setLocalState] = useState(getLocalState);
+
+  useFocusEffect(
+    useCallback(() => setLocalState(getLocalState()), [getLocalState]),
+  );
 
   return selectLatestState(localState, book.readingState);
 }

@@ -23,7 +23,8 @@ interface PaginatedBookProps {
   size: PageSize;
   bottomInset: number;
   fontSize: number;
-  onPageChange: (page: BookPage) => void;
+  onTurnStart: (page: BookPage) => void;
+  onTurnEnd: (page: BookPage) => void;
 }
 
 const PAGE_BUTTONS_HEIGHT = 160;
@@ -35,7 +36,8 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
   size,
   bottomInset,
   fontSize,
-  onPageChange,
+  onTurnStart,
+  onTurnEnd,
 }) => {
   const {fontScale} = useWindowDimensions();
   const topInset = useSafeAreaInsets().top;
@@ -105,7 +107,8 @@ export const PaginatedBook: FC<PaginatedBookProps> = ({
             bottom: hasButtons ? layout.marginBottom + PAGE_BUTTONS_HEIGHT : 0,
           }}
           renderPage={renderPage}
-          onPageChange={pageId => onPageChange(pagesById[pageId])}
+          onTurnStart={pageId => onTurnStart(pagesById[pageId])}
+          onTurnEnd={pageId => onTurnEnd(pagesById[pageId])}
         />
       )}
     </>

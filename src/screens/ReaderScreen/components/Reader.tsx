@@ -45,7 +45,10 @@ export const Reader: FC<ReaderProps> = ({
   const insets = useSafeAreaInsets();
   const {width, height} = useSafeAreaFrame();
   const sections = useBookSections(book);
-  const [location, goToPage] = useBookLocation(book, initialSectionId);
+  const {location, showPage, savePosition} = useBookLocation(
+    book,
+    initialSectionId,
+  );
   const {narratedSection, nextSection, startNarration, stopNarration} =
     useNarration(sections, shouldListen ? initialSectionId : undefined);
   const [playerHeight, setPlayerHeight] = useState(0);
@@ -59,9 +62,9 @@ export const Reader: FC<ReaderProps> = ({
   // In the background, iOS suspends the app soon after a track ends.
   useAudioPrefetch(nextSection?.audioUrl);
 
-  const handlePageChange = (page: BookPage): void => {
+  const handleTurnStart = (page: BookPage): void => {
     const {content, section} = page;
-    goToPage(page);
+    savePosition(page);
     AccessibilityInfo.announceForAccessibility(
       content.kind === 'text' ? content.spokenText : section.title,
     );
@@ -73,12 +76,14 @@ export const Reader: FC<ReaderProps> = ({
     }
     startNarration(nextSection.id);
     if (location.sectionId === narratedSection?.id) {
-      goToPage({
+      const titlePage = {
         section: nextSection,
         position: 0,
         pageNumber: 0,
         pageCount: 0,
-      });
+      };
+      savePosition(titlePage);
+      showPage(titlePage);
     }
   };
 
@@ -117,7 +122,8 @@ export const Reader: FC<ReaderProps> = ({
         size={pageSize}
         bottomInset={pageHeight < height ? 0 : insets.bottom}
         fontSize={fontSize}
-        onPageChange={handlePageChange}
+        onTurnStart={handleTurnStart}
+        onTurnEnd={showPage}
       />
       {narratedSection && (
         <View

@@ -10,11 +10,18 @@ import type {BookLocation, BookPage} from '../lib/bookPages';
 
 type PageTarget = Omit<BookPage, 'id' | 'content'>;
 
-/** Starts where `initialSectionId` was last read, and saves each move. */
+interface BookLocationControls {
+  location: BookLocation;
+  showPage: (page: PageTarget) => void;
+  /** Causes no render. */
+  savePosition: (page: PageTarget) => void;
+}
+
+/** Starts where `initialSectionId` was last read. */
 export function useBookLocation(
   book: Book,
   initialSectionId: string,
-): [BookLocation, (page: PageTarget) => void] {
+): BookLocationControls {
   const readingState = useReadingState(book);
   const saveReadingState = useSaveReadingState();
   const [location, setLocation] = useState<BookLocation>(() => {
@@ -27,22 +34,21 @@ export function useBookLocation(
     };
   });
 
-  const goToPage = ({
-    section,
-    position,
-    pageNumber,
-    pageCount,
-  }: PageTarget): void => {
-    const {id: sectionId, chapter, revision} = section;
-    setLocation({sectionId, revision, position});
-    saveReadingState({
-      chapterId: chapter?.id ?? null,
-      revision,
-      position,
-      page: Math.min(pageNumber, pageCount),
-      pageCount,
-    });
+  return {
+    location,
+    showPage: ({section, position}) =>
+      setLocation({
+        sectionId: section.id,
+        revision: section.revision,
+        position,
+      }),
+    savePosition: ({section, position, pageNumber, pageCount}) =>
+      saveReadingState({
+        chapterId: section.chapter?.id ?? null,
+        revision: section.revision,
+        position,
+        page: Math.min(pageNumber, pageCount),
+        pageCount,
+      }),
   };
-
-  return [location, goToPage];
 }
