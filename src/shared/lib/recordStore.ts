@@ -11,10 +11,13 @@ export type RecordCollection = 'queries' | 'drafts' | 'queue' | 'preferences';
  * failed one is repeated with the next, so that it succeeds once a full disk has space again.
  */
 export interface RecordStore {
-  /** Omits records that cannot be read or that `schema` rejects. */
+  /** Returns no keys when storage cannot be read. */
+  listKeys(collection: RecordCollection): Promise<string[]>;
+  /** Reads `keys`, by default all. Omits records that are missing, unreadable or rejected by `schema`. */
   readRecords<Value>(
     collection: RecordCollection,
     schema: {parse(value: unknown): Value},
+    keys?: string[],
   ): Promise<Record<string, Value>>;
   writeRecord(collection: RecordCollection, key: string, value: unknown): void;
   removeRecord(collection: RecordCollection, key: string): void;
@@ -31,13 +34,21 @@ export function createRecordStore(
   const pendingWritesByKey = new Map<string, () => Promise<void>>();
   let lastWrite = Promise.resolve();
   let isClosed = false;
+  let storageKeysRequest: Promise<string[]> | undefined;
 
   const getPrefix = (collection: RecordCollection): string =>
     `${userPrefix}v${FORMAT_VERSION}/${collection}/`;
 
-  async function listKeys(prefix: string): Promise<string[]> {
-    const keys = await storage.getAllKeys();
-    return keys.filter(key => key.startsWith(prefix));
+  async function listKeys(collection: RecordCollection): Promise<string[]> {
+    const prefix = getPrefix(collection);
+    // A launch lists several collections at once, which share one request.
+    storageKeysRequest ??= storage.getAllKeys().finally(() => {
+      storageKeysRequest = undefined;
+    });
+    const storageKeys = await storageKeysRequest.catch(() => []);
+    return storageKeys
+      .filter(storageKey => storageKey.startsWith(prefix))
+      .map(storageKey => storageKey.slice(prefix.length));
   }
 
   async function runPendingWrites(): Promise<void> {
@@ -61,10 +72,12 @@ export function createRecordStore(
   }
 
   return {
-    async readRecords(collection, schema) {
+    listKeys,
+    async readRecords(collection, schema, keys) {
       const prefix = getPrefix(collection);
-      const jsonByKey = await listKeys(prefix)
-        .then(keys => storage.getMany(keys))
+      const recordKeys = keys ?? (await listKeys(collection));
+      const jsonByKey = await storage
+        .getMany(recordKeys.map(key => prefix + key))
         .catch(() => ({}));
       const entries = Object.entries(jsonByKey).flatMap(([key, json]) => {
         try {
@@ -93,8 +106,10 @@ export function createRecordStore(
     async closeAndClear(collection) {
       isClosed = true;
       await lastWrite;
+      const prefix = collection ? getPrefix(collection) : userPrefix;
+      const storageKeys = await storage.getAllKeys();
       await storage.removeMany(
-        await listKeys(collection ? getPrefix(collection) : userPrefix),
+        storageKeys.filter(key => key.startsWith(prefix)),
       );
     },
   };
