@@ -3,7 +3,7 @@ export {
   cacheAttempt,
   getAttemptQueryOptions,
   getExplanationQueryOptions,
-  useAttemptHistoryQuery,
+  useAttemptHistory,
   useAttemptQuery,
   useExplanationQuery,
 } from './model/attemptQueries';

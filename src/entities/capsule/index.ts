@@ -2,6 +2,6 @@ export {getCurrentCapsuleSummary} from './lib/getCurrentCapsuleSummary';
 export {
   cacheCapsule,
   useCachedCapsule,
-  useCapsuleHistoryQuery,
+  useCapsuleHistory,
 } from './model/capsuleQueries';
 export {ToyCapsule, type ToyCapsuleState} from './ui/ToyCapsule';

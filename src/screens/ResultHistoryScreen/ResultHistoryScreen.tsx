@@ -1,38 +1,17 @@
-import {useQueryClient} from '@tanstack/react-query';
-import moment from 'moment';
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {
-  cacheAttempt,
-  formatTraits,
-  useAttemptHistoryQuery,
-} from '../../entities/attempt';
-import {SceneImage} from '../../entities/pill';
-import type {Attempt} from '../../shared/api';
+import {useAttemptHistory} from '../../entities/attempt';
 import type {RouteProps} from '../../shared/routes';
-import {
-  ArchFrame,
-  AreaTheme,
-  NavigationRow,
-  PagedList,
-  Screen,
-  ScreenHeader,
-} from '../../shared/ui';
+import {AreaTheme, PagedList, Screen, ScreenHeader} from '../../shared/ui';
+import {ResultRow} from './components/ResultRow';
 
 export const ResultHistoryScreen: FC<RouteProps<'ResultHistory'>> = ({
   route,
-  navigation,
 }) => {
   const {t} = useTranslation();
   const {pillId} = route.params;
-  const queryClient = useQueryClient();
-  const historyQuery = useAttemptHistoryQuery(pillId);
-
-  const handleOpen = (attempt: Attempt): void => {
-    cacheAttempt(queryClient, attempt);
-    navigation.navigate('ResultCard', {pillId, attemptId: attempt.id});
-  };
+  const history = useAttemptHistory(pillId);
 
   return (
     <AreaTheme pillId={pillId} hasNeutralBackground>
@@ -46,29 +25,9 @@ export const ResultHistoryScreen: FC<RouteProps<'ResultHistory'>> = ({
           />
         }>
         <PagedList
-          query={historyQuery}
-          skeletonRowHeight={90}
-          renderItem={attempt =>
-            attempt.card && (
-              <NavigationRow
-                leading={
-                  <ArchFrame width={52} height={60}>
-                    <SceneImage
-                      pillId={pillId}
-                      imageKey={attempt.card.imageKey}
-                    />
-                  </ArchFrame>
-                }
-                caption={t('result.history.rowCaption', {
-                  setIndex: attempt.setIndex,
-                  date: moment(attempt.submittedAt).format('D MMM YYYY'),
-                })}
-                title={attempt.card.title}
-                description={formatTraits(attempt.card.traits)}
-                onPress={() => handleOpen(attempt)}
-              />
-            )
-          }
+          history={history}
+          estimatedRowHeight={90}
+          renderItem={attempt => <ResultRow attempt={attempt} />}
         />
       </Screen>
     </AreaTheme>

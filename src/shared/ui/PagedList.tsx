@@ -1,47 +1,61 @@
-import type {UseInfiniteQueryResult} from '@tanstack/react-query';
-import type {ReactElement} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {useCallback, type ReactElement} from 'react';
+import {
+  FlatList,
+  StyleSheet,
+  useWindowDimensions,
+  type ListViewToken,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import type {PagedHistory} from '../lib/pagedHistory';
 import {QueryFallback} from './QueryFallback';
 import type {SkeletonRow} from './Skeleton';
 import {spacing} from './theme';
 
 interface PagedListProps<Item> {
-  query: UseInfiniteQueryResult<Item[]>;
-  renderItem: (item: Item) => ReactElement | null;
-  skeletonRowHeight: number;
+  history: PagedHistory<Item>;
+  /** Runs for every mounted row as the list scrolls, so it should return a memoised component. */
+  renderItem: (item: Item) => ReactElement;
+  estimatedRowHeight: number;
   emptyState?: ReactElement;
 }
 
-/** A virtualised list that loads its next page on scroll. Use it in a `Screen` that does not scroll. */
+/** Rows stay mounted for two screens above and below the visible one. */
+const WINDOW_SIZE = 5;
+const PREFETCHED_ROW_COUNT = 10;
+
+/** A virtualised list that fetches the pages that scroll into view. Use it in a `Screen` that does not scroll. */
 export const PagedList = <Item extends {id: string}>({
-  query,
+  history: {items, isComplete, pagesQuery, requestItems},
   renderItem,
-  skeletonRowHeight,
+  estimatedRowHeight,
   emptyState,
 }: PagedListProps<Item>): ReactElement => {
   const insets = useSafeAreaInsets();
-  const skeletonRows = Array<SkeletonRow>(query.data ? 1 : 4).fill({
-    height: skeletonRowHeight,
+  const {height} = useWindowDimensions();
+  const skeletonRows = Array<SkeletonRow>(items ? 1 : 4).fill({
+    height: estimatedRowHeight,
   });
-  const isComplete = query.data !== undefined && !query.hasNextPage;
 
-  const handleEndReached = (): void => {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
-      void query.fetchNextPage();
-    }
-  };
+  const handleViewableItemsChange = useCallback(
+    ({viewableItems}: {viewableItems: ListViewToken[]}) => {
+      const lastIndex = viewableItems.at(-1)?.index ?? 0;
+      requestItems(lastIndex + 1 + PREFETCHED_ROW_COUNT);
+    },
+    [requestItems],
+  );
 
   return (
     <FlatList
-      data={query.data}
+      data={items}
       renderItem={({item}) => renderItem(item)}
-      onEndReached={handleEndReached}
+      initialNumToRender={Math.ceil(height / (estimatedRowHeight + spacing.sm))}
+      windowSize={WINDOW_SIZE}
+      onViewableItemsChanged={handleViewableItemsChange}
       ListEmptyComponent={isComplete ? emptyState : undefined}
       ListFooterComponent={
         isComplete ? undefined : (
-          <QueryFallback query={query} skeletonRows={skeletonRows} />
+          <QueryFallback query={pagesQuery} skeletonRows={skeletonRows} />
         )
       }
       contentContainerStyle={[

@@ -1,8 +1,6 @@
 import {
-  useInfiniteQuery,
   useQuery,
   type QueryClient,
-  type UseInfiniteQueryResult,
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -18,6 +16,11 @@ import {
   type PillId,
 } from '../../../shared/api';
 import {GENERATION_POLL_INTERVAL_MS} from '../../../shared/config';
+import {
+  usePagedHistory,
+  type History,
+  type PagedHistory,
+} from '../../../shared/lib/pagedHistory';
 import {replaceQueryData} from '../../../shared/lib/replaceQueryData';
 
 export function cacheAttempt(queryClient: QueryClient, attempt: Attempt): void {
@@ -67,23 +70,20 @@ export function useExplanationQuery(
   return useQuery(getExplanationQueryOptions(useApi(), attemptId));
 }
 
-export function useAttemptHistoryQuery(
-  pillId: PillId,
-): UseInfiniteQueryResult<Attempt[]> {
+export function useAttemptHistory(pillId: PillId): PagedHistory<Attempt> {
   const api = useApi();
-
-  return useInfiniteQuery({
+  const history: History<'attempts', Attempt> = {
     queryKey: ['attemptHistory', pillId],
-    queryFn: ({pageParam, signal}) =>
-      api.sendRequest({
-        path: '/attempts',
-        query: {pillId, cursor: pageParam},
-        schema: zAttemptPage,
-        signal,
-      }),
-    initialPageParam: undefined as string | undefined,
-    staleTime: 0,
-    getNextPageParam: page => page.nextCursor,
-    select: ({pages}) => pages.flatMap(page => page.attempts),
-  });
+    itemsField: 'attempts',
+    getItemDate: attempt => attempt.submittedAt,
+  };
+
+  return usePagedHistory(history, (cursor, signal) =>
+    api.sendRequest({
+      path: '/attempts',
+      query: {pillId, cursor},
+      schema: zAttemptPage,
+      signal,
+    }),
+  );
 }

@@ -1,88 +1,48 @@
-import {
-  useInfiniteQuery,
-  type InfiniteData,
-  type QueryClient,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
+import type {QueryClient} from '@tanstack/react-query';
 
 import {
   useApi,
   zCapsulePage,
   type Capsule,
-  type CapsulePage,
   type Home,
 } from '../../../shared/api';
+import {
+  cacheHistoryItem,
+  useCachedHistoryItem,
+  usePagedHistory,
+  type History,
+  type PagedHistory,
+} from '../../../shared/lib/pagedHistory';
 import {HOME_QUERY_KEY, refreshHome, useHomeQuery} from '../../home';
 
-type CapsuleHistory = InfiniteData<CapsulePage, string | null>;
-
-const HISTORY_QUERY_KEY = ['capsuleHistory'];
-const EMPTY_HISTORY: CapsuleHistory = {
-  pages: [{capsules: [], nextCursor: null}],
-  pageParams: [null],
+const CAPSULE_HISTORY: History<'capsules', Capsule> = {
+  queryKey: ['capsuleHistory'],
+  itemsField: 'capsules',
+  getItemDate: capsule => capsule.date,
 };
-
-function upsertCapsule(
-  {pages, pageParams}: CapsuleHistory,
-  capsule: Capsule,
-): CapsuleHistory {
-  const isListed = pages.some(page =>
-    page.capsules.some(({id}) => id === capsule.id),
-  );
-  return {
-    pageParams,
-    pages: pages.map((page, pageIndex) => ({
-      ...page,
-      capsules:
-        !isListed && pageIndex === 0
-          ? [capsule, ...page.capsules]
-          : page.capsules.map(item =>
-              item.id === capsule.id ? capsule : item,
-            ),
-    })),
-  };
-}
 
 /** Stores a server response in the history and Home, which keeps it readable offline. */
 export function cacheCapsule(queryClient: QueryClient, capsule: Capsule): void {
-  queryClient.setQueryData<CapsuleHistory>(
-    HISTORY_QUERY_KEY,
-    (history = EMPTY_HISTORY) => upsertCapsule(history, capsule),
-  );
+  cacheHistoryItem(queryClient, CAPSULE_HISTORY, capsule);
   queryClient.setQueryData<Home>(HOME_QUERY_KEY, home =>
     home?.date === capsule.date
       ? {...home, capsule: {...home.capsule, state: 'opened', today: capsule}}
       : undefined,
   );
-
-  // A request that started earlier would overwrite the capsule, so it is restarted.
-  void queryClient.refetchQueries({
-    queryKey: HISTORY_QUERY_KEY,
-    fetchStatus: 'fetching',
-  });
   void refreshHome(queryClient);
 }
 
-export function useCapsuleHistoryQuery({
-  isCacheOnly = false,
-} = {}): UseInfiniteQueryResult<Capsule[]> {
+export function useCapsuleHistory(): PagedHistory<Capsule> {
   const api = useApi();
 
-  return useInfiniteQuery({
-    queryKey: HISTORY_QUERY_KEY,
-    queryFn: ({pageParam, signal}) =>
-      api.sendRequest({
-        path: '/capsules',
-        query: {cursor: pageParam ?? undefined},
-        schema: zCapsulePage,
-        signal,
-      }),
-    initialPageParam: null as string | null,
-    enabled: !isCacheOnly,
-    staleTime: 0,
-    getNextPageParam: page => page.nextCursor,
-    select: ({pages}) => pages.flatMap(page => page.capsules),
-  });
+  return usePagedHistory(CAPSULE_HISTORY, (cursor, signal) =>
+    api.sendRequest({
+      path: '/capsules',
+      query: {cursor},
+      schema: zCapsulePage,
+      signal,
+    }),
+  );
 }
 
 /** The latest server state of a capsule that this phone has received. Sends no request. */
@@ -90,9 +50,7 @@ export function useCachedCapsule(
   capsuleId: string | undefined,
 ): Capsule | undefined {
   const today = useHomeQuery().data?.capsule.today;
-  const history = useCapsuleHistoryQuery({isCacheOnly: true}).data;
+  const listedCapsule = useCachedHistoryItem(CAPSULE_HISTORY, capsuleId);
 
-  return today && today.id === capsuleId
-    ? today
-    : history?.find(({id}) => id === capsuleId);
+  return today && today.id === capsuleId ? today : listedCapsule;
 }

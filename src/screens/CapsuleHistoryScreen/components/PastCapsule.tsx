@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type {FC} from 'react';
+import {memo, type FC} from 'react';
 
 import {DailyBasisNote} from '../../../entities/daily';
 import {TaskCard} from '../../../features/capsule-completion';
@@ -11,7 +11,7 @@ interface PastCapsuleProps {
   capsule: Capsule;
 }
 
-export const PastCapsule: FC<PastCapsuleProps> = ({capsule}) => (
+export const PastCapsule: FC<PastCapsuleProps> = memo(({capsule}) => (
   <Card>
     <Text role="heading" variant="caption" color="secondaryText">
       {moment(capsule.date).format('dddd D MMMM YYYY')}
@@ -25,4 +25,4 @@ export const PastCapsule: FC<PastCapsuleProps> = ({capsule}) => (
       contentId={capsule.id}
     />
   </Card>
-);
+));
