@@ -3,7 +3,7 @@ import {
   defineBatchLoader,
   type InputTypes,
 } from './batch-loader.ts';
-import type {Database} from './database.ts';
+import type {QueryExecutor} from './database.ts';
 
 /** A row in JSON, whose timestamps are selected with `formatUtcColumn`. */
 export type JsonRow<Row> = {
@@ -13,7 +13,7 @@ export type JsonRow<Row> = {
 };
 
 export type BatchedQuery<Input, Row> = (
-  database: Database,
+  executor: QueryExecutor,
   input: Input,
 ) => Promise<Row[]>;
 
@@ -41,7 +41,7 @@ export function defineBatchedQuery<Input, Row>({
     from (${buildInputQuery(inputTypes)}) as input
     order by ordinality`;
 
-  return defineBatchLoader<Database, Input, Row[]>(
+  return defineBatchLoader<QueryExecutor, Input, Row[]>(
     async ({$client}, inputs) => {
       const {rows} = await $client.query<{outputs: Row[]}>({
         name,
