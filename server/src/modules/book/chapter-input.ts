@@ -1,3 +1,4 @@
+import type {Catalog} from '../../catalog/catalog.ts';
 import {
   composeChapter,
   getTopTraits,
@@ -12,7 +13,13 @@ import type {Database} from '../../db/database.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
 import type {AttemptRow} from '../attempts/tables.ts';
 import type {UserContext} from '../users/user-context.ts';
-import type {BookRows} from './queries.ts';
+import {requireReadableChapter} from './access.ts';
+import {
+  requireChapter,
+  SELECT_CHAPTER_SUMMARY,
+  type BookRows,
+  type ChapterSummary,
+} from './queries.ts';
 import type {ChapterRow} from './tables.ts';
 
 /** The columns that follow from the answers, whichever source words the text. */
@@ -37,30 +44,24 @@ type PillResultRow = Pick<
   'id' | 'pillId' | 'setIndex' | 'setRevision' | 'answers'
 > & {completedAt: string; firstSequenceNumber: number};
 
-const selectPillResults = defineBatchedQuery<
-  {userId: string; pillId: PillId},
-  PillResultRow
->({
-  name: 'select_pill_results',
-  inputTypes: {userId: 'uuid', pillId: 'text'},
-  text: `
+/** Yields the newest result of each played set of the pill in `pillIdColumn`. */
+function buildResultsQuery(pillIdColumn: string): string {
+  return `
     select distinct on (set_index) id, pill_id as "pillId",
       set_index as "setIndex", set_revision as "setRevision", answers,
       min(submitted_at) over () as "completedAt",
       min(sequence_number) over () as "firstSequenceNumber"
     from attempts
-    where user_id = input."userId" and pill_id = input."pillId"
+    where user_id = input."userId" and pill_id = ${pillIdColumn}
       and card is not null
-    order by set_index, submitted_at desc, sequence_number desc`,
-});
+    order by set_index, submitted_at desc, sequence_number desc`;
+}
 
-/** Reads the newest result of each played set of a completed pill. */
-export async function loadChapterInput(
-  database: Database,
-  {catalog, user}: UserContext,
+function buildChapterInput(
+  catalog: Catalog,
   pillId: PillId,
-): Promise<ChapterInput> {
-  const results = await selectPillResults(database, {userId: user.id, pillId});
+  results: PillResultRow[],
+): ChapterInput {
   const lastResult = requireValue(results.at(-1), `result of pill ${pillId}`);
   const playedSets = results.map(result => getPlayedSet(catalog, result));
   const answers = resolveChapterAnswers(playedSets);
@@ -78,6 +79,56 @@ export async function loadChapterInput(
     },
     answers,
     templateText: composeChapter(catalog.templates, pillId, playedSets),
+  };
+}
+
+const selectPillResults = defineBatchedQuery<
+  {userId: string; pillId: PillId},
+  PillResultRow
+>({
+  name: 'select_pill_results',
+  inputTypes: {userId: 'uuid', pillId: 'text'},
+  text: buildResultsQuery('input."pillId"'),
+});
+
+/** The pill must be completed. */
+export async function loadChapterInput(
+  database: Database,
+  {catalog, user}: UserContext,
+  pillId: PillId,
+): Promise<ChapterInput> {
+  const results = await selectPillResults(database, {userId: user.id, pillId});
+  return buildChapterInput(catalog, pillId, results);
+}
+
+const selectChapterWithResults = defineBatchedQuery<
+  {userId: string; chapterId: string},
+  ChapterSummary & {results: PillResultRow[]}
+>({
+  name: 'select_chapter_with_results',
+  inputTypes: {userId: 'uuid', chapterId: 'uuid'},
+  text: `
+    select chapter.*, array(
+      select result from (${buildResultsQuery('chapter."pillId"')}) as result
+    ) as results
+    from (${SELECT_CHAPTER_SUMMARY}) as chapter`,
+});
+
+/** Throws for another user's chapter and for a locked one. */
+export async function loadChapterWithInput(
+  database: Database,
+  {access, catalog, user}: UserContext,
+  chapterId: string,
+): Promise<{chapter: ChapterSummary; input: ChapterInput}> {
+  const rows = await selectChapterWithResults(database, {
+    userId: user.id,
+    chapterId,
+  });
+  const chapter = requireChapter(rows, chapterId);
+  requireReadableChapter(access, chapter);
+  return {
+    chapter,
+    input: buildChapterInput(catalog, chapter.pillId, chapter.results),
   };
 }
 

@@ -8,6 +8,7 @@ import type {ContentSource} from '../../generation/schemas.ts';
 import {buildAudioUrl} from '../audio/audio-text.ts';
 import {getChapterAudioText} from './audio-text.ts';
 import type {ChapterInput, ChapterOutline} from './chapter-input.ts';
+import {CHAPTER_SUMMARY_COLUMNS, type ChapterSummary} from './queries.ts';
 import {PARAGRAPH_SEPARATOR} from './schemas.ts';
 import {chapters, type ChapterRow} from './tables.ts';
 
@@ -61,7 +62,8 @@ function buildTextColumns(
 }
 
 const insertChapter = defineBatchedWrite<
-  Pick<ChapterRow, 'id' | 'userId' | 'pillId' | 'completedAt' | ContentColumn>
+  Pick<ChapterRow, 'id' | 'userId' | 'pillId' | 'completedAt' | ContentColumn>,
+  ChapterSummary
 >({
   name: 'insert_chapters',
   inputTypes: {
@@ -83,21 +85,21 @@ const insertChapter = defineBatchedWrite<
         where user_id = input."userId")
     from input
     on conflict do nothing
-    returning user_id as key`,
+    returning user_id as key, ${CHAPTER_SUMMARY_COLUMNS}`,
 });
 
 /**
  * Appends a chapter, which is only a title page when `writtenChapter` is null.
- * Returns false when a parallel request took its pill or its order.
+ * Returns undefined when a parallel request took its pill or its order.
  */
-export async function appendChapter(
+export function appendChapter(
   database: Database,
   userId: string,
   {pillId, completedAt, outline, templateText}: ChapterInput,
   writtenChapter: WrittenChapter | null,
-): Promise<boolean> {
+): Promise<ChapterSummary | undefined> {
   const id = randomUUID();
-  const row = await insertChapter(database, {
+  return insertChapter(database, {
     id,
     userId,
     pillId,
@@ -108,7 +110,6 @@ export async function appendChapter(
       ? buildTextColumns(id, writtenChapter)
       : EMPTY_TEXT_COLUMNS),
   });
-  return row !== undefined;
 }
 
 /** Does nothing once the chapter has a body. */

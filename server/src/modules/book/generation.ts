@@ -21,6 +21,7 @@ import {
   type WrittenChapter,
 } from './chapters.ts';
 import {generateChapterJob} from './jobs.ts';
+import type {ChapterSummary} from './queries.ts';
 
 export function buildTemplateChapter(
   {outline, templateText}: ChapterInput,
@@ -42,21 +43,30 @@ export async function addChapters(
   {clock, database, languageService}: Dependencies,
   userContext: UserContext,
   pillIds: PillId[],
-): Promise<void> {
+): Promise<ChapterSummary[]> {
   const {access, user} = userContext;
   const inputs = await Promise.all(
     pillIds.map(pillId => loadChapterInput(database, userContext, pillId)),
   );
+  const addedChapters: ChapterSummary[] = [];
   for (const input of inputs.sort(compareCompletion)) {
     const writtenChapter =
       isChapterReadable(access, input.pillId) &&
       !canUseLanguageService(user, languageService)
         ? buildTemplateChapter(input, clock)
         : null;
-    if (!(await appendChapter(database, user.id, input, writtenChapter))) {
-      return;
+    const chapter = await appendChapter(
+      database,
+      user.id,
+      input,
+      writtenChapter,
+    );
+    if (!chapter) {
+      break;
     }
+    addedChapters.push(chapter);
   }
+  return addedChapters;
 }
 
 /** Parallel calls enqueue one job, and a pending chapter gets none. */

@@ -22,14 +22,19 @@ export interface BookRows {
   results: {id: string; pillId: PillId}[];
 }
 
+/** The columns of a `ChapterSummary`. */
+export const CHAPTER_SUMMARY_COLUMNS = `
+  id, pill_id as "pillId", "order", attempt_ids as "attemptIds", traits,
+  title, image_key as "imageKey", word_count as "wordCount",
+  audio_url as "audioUrl", source, revision,
+  ${formatUtcColumn('completed_at')} as "completedAt",
+  ${formatUtcColumn('generated_at')} as "generatedAt",
+  ${formatUtcColumn('generation_deadline')} as "generationDeadline"`;
+
 const SELECT_CHAPTER_SUMMARIES = `
-  select id, pill_id as "pillId", "order", attempt_ids as "attemptIds", traits,
-    title, image_key as "imageKey", word_count as "wordCount",
-    audio_url as "audioUrl", source, revision,
-    ${formatUtcColumn('completed_at')} as "completedAt",
-    ${formatUtcColumn('generated_at')} as "generatedAt",
-    ${formatUtcColumn('generation_deadline')} as "generationDeadline"
-  from chapters where user_id = input."userId"`;
+  select ${CHAPTER_SUMMARY_COLUMNS} from chapters where user_id = input."userId"`;
+
+export const SELECT_CHAPTER_SUMMARY = `${SELECT_CHAPTER_SUMMARIES} and id = input."chapterId"`;
 
 const selectBook = defineBatchedQuery<{userId: string}, BookRows>({
   name: 'select_book',
@@ -87,10 +92,10 @@ const selectChapterSummary = defineBatchedQuery<
 >({
   name: 'select_chapter_summary',
   inputTypes: {userId: 'uuid', chapterId: 'uuid'},
-  text: `${SELECT_CHAPTER_SUMMARIES} and id = input."chapterId"`,
+  text: SELECT_CHAPTER_SUMMARY,
 });
 
-function requireChapter<Row>([chapter]: Row[], chapterId: string): Row {
+export function requireChapter<Row>([chapter]: Row[], chapterId: string): Row {
   if (!chapter) {
     throw new ApiError('not_found', `Chapter ${chapterId} was not found.`);
   }
@@ -113,16 +118,6 @@ export async function getReadableChapter(
 ): Promise<ChapterWithBody> {
   const rows = await selectChapter(database, {userId: user.id, chapterId});
   const chapter = requireChapter(rows, chapterId);
-  requireReadableChapter(access, chapter);
-  return chapter;
-}
-
-export async function getReadableChapterSummary(
-  database: Database,
-  {access, user}: UserContext,
-  chapterId: string,
-): Promise<ChapterSummary> {
-  const chapter = await getChapterSummary(database, user.id, chapterId);
   requireReadableChapter(access, chapter);
   return chapter;
 }

@@ -3,13 +3,12 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
-import {loadChapterInput} from './chapter-input.ts';
+import {loadChapterInput, loadChapterWithInput} from './chapter-input.ts';
 import {storeChapterText, updateTitlePage} from './chapters.ts';
 import {addChapters, buildTemplateChapter, startChapter} from './generation.ts';
 import {
   getBookRows,
   getReadableChapter,
-  getReadableChapterSummary,
   hasNewerResult,
   type BookRows,
 } from './queries.ts';
@@ -37,11 +36,16 @@ export async function getBook(
   let rows = await getBookRows(database, user.id);
 
   const newPillIds = listPillsWithoutChapter(rows);
-  if (newPillIds.length > 0) {
-    await addChapters(dependencies, userContext, newPillIds);
-    // This request or a parallel one has added a chapter, so the recursion ends.
+  const addedChapters = await addChapters(
+    dependencies,
+    userContext,
+    newPillIds,
+  );
+  if (addedChapters.length < newPillIds.length) {
+    // A parallel request has added a chapter, so the recursion ends.
     return getBook(dependencies, userContext);
   }
+  rows.chapterRows.push(...addedChapters);
 
   for (const chapter of rows.chapterRows.filter(
     row => row.wordCount === null,
@@ -83,12 +87,11 @@ export async function rewriteChapter(
   chapterId: string,
 ): Promise<void> {
   const {database} = dependencies;
-  const chapter = await getReadableChapterSummary(
+  const {chapter, input} = await loadChapterWithInput(
     database,
     userContext,
     chapterId,
   );
-  const input = await loadChapterInput(database, userContext, chapter.pillId);
   if (hasNewerResult(chapter, input.results)) {
     await startChapter(dependencies, userContext, chapter, input);
   }
@@ -100,13 +103,12 @@ export async function retryChapter(
   chapterId: string,
 ): Promise<void> {
   const {database} = dependencies;
-  const chapter = await getReadableChapterSummary(
+  const {chapter, input} = await loadChapterWithInput(
     database,
     userContext,
     chapterId,
   );
   if (chapter.generationDeadline) {
-    const input = await loadChapterInput(database, userContext, chapter.pillId);
     await startChapter(dependencies, userContext, chapter, input);
   }
 }
@@ -116,13 +118,12 @@ export async function createTemplateChapter(
   userContext: UserContext,
   chapterId: string,
 ): Promise<void> {
-  const chapter = await getReadableChapterSummary(
+  const {chapter, input} = await loadChapterWithInput(
     database,
     userContext,
     chapterId,
   );
   if (chapter.generationDeadline) {
-    const input = await loadChapterInput(database, userContext, chapter.pillId);
     await storeChapterText(
       database,
       chapter,
