@@ -4,6 +4,7 @@ import {expect} from '@playwright/test';
 import {captureScreen} from './captureScreen';
 import {collectPageErrors} from './collectPageErrors';
 import {createAccount, type Account} from './createAccount';
+import {openWithSession} from './openWithSession';
 import {serverTest} from './serverFixtures';
 
 interface AppFixtures {
@@ -45,22 +46,8 @@ export const test = serverTest.extend<AppFixtures>({
     await provide(await createAccount(apiUrl, email, timezoneId));
   },
 
-  signIn: ({page, account}, provide) =>
-    provide(async () => {
-      const {user, token} = account.session;
-      // An init script would store the session again after a sign-out and a reload.
-      await page.route(
-        '/blank',
-        route => route.fulfill({contentType: 'text/html'}),
-        {times: 1},
-      );
-      await page.goto('/blank');
-      await page.evaluate(
-        credentials => localStorage.setItem('session', credentials),
-        JSON.stringify({userId: user.id, token}),
-      );
-      await page.goto('/');
-    }),
+  signIn: ({page, account, baseURL}, provide) =>
+    provide(() => openWithSession(page, account.session, baseURL!)),
 
   signInThroughUi: ({page, email, getSignInCode}, provide) =>
     provide(async () => {
