@@ -49,6 +49,8 @@ module.exports = {
   ],
   // The default leaves one core unused, which is half of a two-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
+  // A worker otherwise grows to gigabytes, and then needs longer to exit than Jest allows.
+  workerIdleMemoryLimit: '800MB',
   // With an empty cache, a test also pays for transforming the modules that it is first to import.
   testTimeout: 120_000,
 };
