@@ -66,6 +66,21 @@ describe('defineBatchedWrite', () => {
     ]);
   });
 
+  it('completes a call while a parallel call waits for a lock', async () => {
+    const {database} = await createTestServer();
+
+    const calls = await database.transaction(async transaction => {
+      await insertPoints(transaction, {key: 'locked', points: 0});
+      const lockedCall = insertPoints(database, {key: 'locked', points: 1});
+      const unlockedCall = insertPoints(database, {key: 'unlocked', points: 2});
+      await unlockedCall;
+      return [lockedCall, unlockedCall];
+    });
+
+    const rows = await Promise.all(calls);
+    expect(rows.map(row => row?.points)).toEqual([undefined, 2]);
+  });
+
   it('rolls back a call in a transaction, and keeps a parallel call outside it', async () => {
     const {database} = await createTestServer();
 

@@ -6,12 +6,18 @@ import {
 import {isConnectionError} from './database-errors.ts';
 import type {QueryExecutor} from './database.ts';
 
+/** Limits a shared statement's lock waits, so that one input cannot block or deadlock the others. */
+const BATCH_LOCK_TIMEOUT_MS = 50;
+
 interface BatchedWriteDefinition<Input> {
   name: string;
   inputTypes: InputTypes<Input>;
-  /** Identifies what an input writes. Inputs with equal keys never share a statement. */
+  /**
+   * Returns the exact text of the input's `key` column. Inputs that could affect
+   * each other need equal keys, which keeps them in separate statements.
+   */
   getKey: (input: Input) => string;
-  /** The WITH queries that `text` reads, by name. */
+  /** WITH queries by name. They run with `text`, which can read their rows. */
   auxiliaryStatements?: Record<string, string>;
   /** Writes all rows of `input`, and returns at most one row for each, with a `key` column. */
   text: string;
@@ -32,54 +38,54 @@ export function defineBatchedWrite<Input, Row = object>({
   input: Input,
 ) => Promise<Row | undefined> {
   const statements = Object.entries({
-    input: buildInputQuery(inputTypes),
+    input: `
+      select item.* from (${buildInputQuery(inputTypes)}) as item,
+        set_config('lock_timeout', coalesce($2, current_setting('lock_timeout')), true)`,
     ...auxiliaryStatements,
     output: text,
   }).map(([tableName, statement]) => `${tableName} as (${statement})`);
   const batchText = `with ${statements.join()} select key, to_json(output) as output from output`;
 
-  async function writeTogether(
+  async function runStatement(
     {$client}: QueryExecutor,
     inputs: readonly Input[],
   ): Promise<(Row | undefined)[]> {
     const {rows} = await $client.query<{key: string; output: Row}>({
       name,
       text: batchText,
-      values: [JSON.stringify(inputs)],
+      values: [
+        JSON.stringify(inputs),
+        inputs.length > 1 ? BATCH_LOCK_TIMEOUT_MS : null,
+      ],
     });
     const outputsByKey = new Map(rows.map(({key, output}) => [key, output]));
     return inputs.map(input => outputsByKey.get(getKey(input)));
   }
 
-  function writeSeparately(
-    executor: QueryExecutor,
-    inputs: readonly Input[],
-  ): Promise<(Row | undefined | Error)[]> {
-    return Promise.all(
-      inputs.map(input =>
-        writeTogether(executor, [input]).then(
-          ([output]) => output,
-          (error: Error) => error,
-        ),
-      ),
-    );
-  }
+  const writeInBatch = defineBatchLoader<
+    QueryExecutor,
+    Input,
+    Row | undefined | 'retryAlone'
+  >(async (executor, inputs) => {
+    if (new Set(inputs.map(getKey)).size < inputs.length) {
+      return inputs.map(() => 'retryAlone');
+    }
+    try {
+      return await runStatement(executor, inputs);
+    } catch (error) {
+      // After a connection error, the statement may have been committed.
+      if (inputs.length === 1 || isConnectionError(error)) {
+        throw error;
+      }
+      // The statement was rolled back, and only the input that caused it may fail.
+      return inputs.map(() => 'retryAlone');
+    }
+  });
 
-  return defineBatchLoader<QueryExecutor, Input, Row | undefined>(
-    async (executor, inputs) => {
-      if (new Set(inputs.map(getKey)).size < inputs.length) {
-        return writeSeparately(executor, inputs);
-      }
-      try {
-        return await writeTogether(executor, inputs);
-      } catch (error) {
-        // After a connection error, the statement may have been committed.
-        if (inputs.length === 1 || isConnectionError(error)) {
-          throw error;
-        }
-        // The statement was rolled back, and only the input that caused it may fail.
-        return writeSeparately(executor, inputs);
-      }
-    },
-  );
+  return async (executor, input) => {
+    const output = await writeInBatch(executor, input);
+    return output === 'retryAlone'
+      ? (await runStatement(executor, [input]))[0]
+      : output;
+  };
 }

@@ -1,25 +1,37 @@
 import {defineBatchLoader} from '../../db/batch-loader.ts';
+import {defineBatchedWrite} from '../../db/batched-write.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {enqueueJob} from '../../jobs/job-queue.ts';
 import {deleteUsersJob} from './jobs.ts';
 
-const DEACTIVATE_USERS = `
-  with deleted_sessions as (delete from sessions where user_id = any($1))
-  update users set delete_requested_at = $2 where id = any($1)`;
-
-/** Takes one user id. Parallel calls share a transaction and a job. */
-export const requestUserDeletion = defineBatchLoader<
-  Dependencies,
-  string,
-  void
->(async ({clock, database, jobQueue}, userIds) => {
-  await database.transaction(async transaction => {
-    await transaction.$client.query({
-      name: 'deactivate_users',
-      text: DEACTIVATE_USERS,
-      values: [userIds, clock.getCurrentTime()],
-    });
-    await enqueueJob(jobQueue, deleteUsersJob, {}, transaction);
-  });
-  return userIds.map(() => undefined);
+const deactivateUser = defineBatchedWrite<{userId: string; now: Date}>({
+  name: 'deactivate_users',
+  inputTypes: {userId: 'uuid', now: 'timestamptz'},
+  getKey: input => input.userId,
+  auxiliaryStatements: {
+    deleted_sessions:
+      'delete from sessions using input where user_id = input."userId"',
+  },
+  text: `
+    update users set delete_requested_at = input.now
+    from input where id = input."userId"
+    returning id as key`,
 });
+
+/** One job deletes every deactivated user, so parallel calls share it. */
+const enqueueDeletion = defineBatchLoader<Dependencies, string, void>(
+  async ({jobQueue}, userIds) => {
+    await enqueueJob(jobQueue, deleteUsersJob, {});
+    return userIds.map(() => undefined);
+  },
+);
+
+export async function requestUserDeletion(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<void> {
+  const {clock, database} = dependencies;
+  await deactivateUser(database, {userId, now: clock.getCurrentTime()});
+  // If the process ends before this, the job's hourly run deletes the user.
+  await enqueueDeletion(dependencies, userId);
+}
