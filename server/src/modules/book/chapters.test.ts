@@ -1,4 +1,5 @@
-import {describe, expect, it} from 'vitest';
+import type {QueryConfig} from 'pg';
+import {describe, expect, it, vi} from 'vitest';
 import {
   FAKE_OUTPUTS,
   refuseRequest,
@@ -218,6 +219,30 @@ describe('generation', () => {
 });
 
 describe('rewrite', () => {
+  it('is not offered for a result that arrives while the chapter is added', async () => {
+    const {client, database} = await createSignedInUser({
+      entitlements: [{kind: 'allAccess'}],
+    });
+    await submitQuiz(client);
+    const pool: {
+      query(config: QueryConfig, values?: unknown[]): Promise<unknown>;
+    } = database.$client;
+    const runQuery = pool.query.bind(pool);
+    const querySpy = vi.spyOn(pool, 'query');
+    querySpy.mockImplementation(async (config, values) => {
+      const result = await runQuery(config, values);
+      if (config.name === 'select_book') {
+        querySpy.mockRestore();
+        await submitQuiz(client, {submittedAt: '2027-01-04T08:06:00Z'});
+      }
+      return result;
+    });
+
+    expect(await listChapters(client)).toMatchObject([
+      {isRewriteOffered: false},
+    ]);
+  });
+
   it('stays an offer until it is confirmed', async () => {
     const {client, runJobs} = await createOfferedRewrite();
 

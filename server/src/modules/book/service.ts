@@ -41,8 +41,12 @@ export async function getBook(
     userContext,
     newPillIds,
   );
-  if (addedChapters.length < newPillIds.length) {
-    // A parallel request has added a chapter, so the recursion ends.
+  if (
+    addedChapters.length < newPillIds.length ||
+    addedChapters.some(chapter => hasNewerResult(chapter, rows.results))
+  ) {
+    // A parallel request has added a chapter or a result. Fewer pills now lack
+    // a chapter, so the recursion ends.
     return getBook(dependencies, userContext);
   }
   rows.chapterRows.push(...addedChapters);
