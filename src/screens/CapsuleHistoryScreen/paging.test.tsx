@@ -213,3 +213,16 @@ it('continues after a failed page is retried', async () => {
 
   expect(await screen.findByText('Insight 2')).toBeVisible();
 });
+
+it('says offline that capsules are missing between the first page and the cached ones', async () => {
+  const {device, capsules} = createDeviceWithCapsules();
+  await storePages(device, capsules.slice(48), 1);
+  await device.launchSignedIn();
+  await openHistory();
+
+  await device.setOnline(false);
+  await device.restart();
+  await openHistory();
+
+  expect(screen.getByText(OFFLINE_TITLE)).toBeVisible();
+});

@@ -32,7 +32,7 @@ interface CachedHistory<Field extends string, Item> {
 
 export interface PagedHistory<Item> {
   items: Item[] | undefined;
-  /** True when `items` reaches the oldest item. */
+  /** True when no item is known to be missing from `items`. */
   isComplete: boolean;
   pagesQuery: UseInfiniteQueryResult;
   /** Fetches pages until they hold `itemCount` items. Its identity is stable. */
@@ -66,16 +66,19 @@ function mergeItems<Field extends string, Item extends HistoryItem>(
     (first, second) =>
       Date.parse(getItemDate(second)) - Date.parse(getItemDate(first)),
   );
-  const isOldestPage =
-    nextCursor === null ||
-    (nextCursor !== undefined && newItems.at(-1) === items.at(-1));
+  // Items can be missing after a page, unless its last item is cached with older ones.
+  const isContinuedInCache = cachedItems
+    .slice(0, -1)
+    .some(({id}) => id === newItems.at(-1)?.id);
+  const replacesCursor =
+    nextCursor === null || (nextCursor !== undefined && !isContinuedInCache);
   const cachedCursor = cached?.pages.at(-1)?.nextCursor ?? null;
 
   queryClient.setQueryData(queryKey, {
     pages: [
       {
         [itemsField]: items,
-        nextCursor: isOldestPage ? nextCursor : cachedCursor,
+        nextCursor: replacesCursor ? nextCursor : cachedCursor,
       },
     ],
   });
