@@ -115,6 +115,28 @@ test('with Reduce Motion a dragged page fades', async ({
   await expect(getCurrentPage(page).locator('..')).toHaveCSS('opacity', '0.75');
 });
 
+test('a button on a page that is fading out ignores taps', async ({
+  page,
+  account,
+  signIn,
+}) => {
+  await account.setEntitlement({kind: 'book'});
+  await page.emulateMedia({reducedMotion: 'reduce'});
+  await signIn();
+  await openBook(page);
+  await openChapter(page, 1);
+  await pressButton(page, 'Next page');
+  const unlockButton = getCurrentPage(page).getByRole('button', {
+    name: 'Unlock Love',
+  });
+  const {x, y, width, height} = (await unlockButton.boundingBox())!;
+
+  await pressButton(page, 'Next page');
+  await page.mouse.click(x + width / 2, y + height / 2);
+
+  await expect(getCurrentPage(page).getByText('Career').first()).toBeVisible();
+});
+
 test('tapping through a chapter shows each word once and unclipped', async ({
   page,
   account,

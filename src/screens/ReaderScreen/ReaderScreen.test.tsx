@@ -328,3 +328,18 @@ it('labels a chapter from the language service', async () => {
 
   expect(screen.getByRole('button', {name: /Written by AI/})).toBeOnTheScreen();
 });
+
+it('listens to the section that a running turn opens', async () => {
+  const {device} = await openLoveChapter();
+  await fireEvent(
+    screen.getByRole('button', {name: 'Previous page'}),
+    'accessibilityTap',
+  );
+  await advanceTime(50);
+
+  await pressButton('Listen');
+  await screen.findByRole('button', {name: 'Pause'});
+
+  const [{url}] = device.services.audioFiles.downloadFile.mock.calls[0];
+  expect(url).toContain('/audio/introduction/');
+});

@@ -1,6 +1,7 @@
 import {useDeferredValue, type FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 
 import {usePageTurns, type PageTurnOptions} from '../hooks/usePageTurns';
 import {PageEdgeButton, type EdgeInsets} from './PageEdgeButton';
@@ -30,6 +31,11 @@ export const PageCurl: FC<PageCurlProps> = ({
   const mountedPageIds = pageIds.filter(
     (_, index) => Math.abs(index - currentIndex) <= preloadedPageCount,
   );
+  // The previous page stays interactive until the animation has ended, so an overlay takes its taps.
+  const overlayStyle = useAnimatedStyle(() => {
+    const isTurning = turnState.get().currentPageId !== currentPageId;
+    return {transform: [{translateX: isTurning ? 0 : -size.width}]};
+  });
 
   return (
     <GestureDetector gesture={panGesture}>
@@ -47,6 +53,7 @@ export const PageCurl: FC<PageCurlProps> = ({
             onAnimationEnd={endTurn}
           />
         ))}
+        <Animated.View style={[StyleSheet.absoluteFill, overlayStyle]} />
         <PageEdgeButton
           direction={-1}
           isDisabled={currentIndex === 0}

@@ -45,7 +45,7 @@ export const Reader: FC<ReaderProps> = ({
   const insets = useSafeAreaInsets();
   const {width, height} = useSafeAreaFrame();
   const sections = useBookSections(book);
-  const {location, showPage, savePosition} = useBookLocation(
+  const {location, showPage, savePosition, getSavedSectionId} = useBookLocation(
     book,
     initialSectionId,
   );
@@ -75,7 +75,7 @@ export const Reader: FC<ReaderProps> = ({
       return stopNarration();
     }
     startNarration(nextSection.id);
-    if (location.sectionId === narratedSection?.id) {
+    if (getSavedSectionId() === narratedSection?.id) {
       const titlePage = {
         section: nextSection,
         position: 0,
@@ -108,7 +108,7 @@ export const Reader: FC<ReaderProps> = ({
                 <IconButton
                   icon="headphones"
                   label={t('audio.listen')}
-                  onPress={() => startNarration(location.sectionId)}
+                  onPress={() => startNarration(getSavedSectionId())}
                 />
               )}
             </>

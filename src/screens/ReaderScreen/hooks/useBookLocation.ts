@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 
 import {
   getLastSectionId,
@@ -15,6 +15,8 @@ interface BookLocationControls {
   showPage: (page: PageTarget) => void;
   /** Causes no render. */
   savePosition: (page: PageTarget) => void;
+  /** During a turn, this is already the section of the new page. */
+  getSavedSectionId: () => string;
 }
 
 /** Starts where `initialSectionId` was last read. */
@@ -34,6 +36,8 @@ export function useBookLocation(
     };
   });
 
+  const savedSectionId = useRef(initialSectionId);
+
   return {
     location,
     showPage: ({section, position}) =>
@@ -42,13 +46,16 @@ export function useBookLocation(
         revision: section.revision,
         position,
       }),
-    savePosition: ({section, position, pageNumber, pageCount}) =>
+    savePosition: ({section, position, pageNumber, pageCount}) => {
+      savedSectionId.current = section.id;
       saveReadingState({
         chapterId: section.chapter?.id ?? null,
         revision: section.revision,
         position,
         page: Math.min(pageNumber, pageCount),
         pageCount,
-      }),
+      });
+    },
+    getSavedSectionId: () => savedSectionId.current,
   };
 }
