@@ -34,7 +34,7 @@ for (const platform of ['ios', 'android']) {
   const bundlePath = `build/${platform}.jsbundle`;
   const bytecodePath = `build/${platform}.hbc`;
 
-  // Both commands use the options of React Native's Gradle plugin.
+  // Both commands use the options of the Gradle and Xcode release builds.
   await runCommand`react-native bundle --platform ${platform} --entry-file index.js
     --dev false --minify false
     --bundle-output ${bundlePath} --sourcemap-output ${bundlePath}.map`;
@@ -47,7 +47,8 @@ for (const platform of ['ios', 'android']) {
     process.exit(1);
   }
 
-  await runCommand`${hermescPath} -w -O -emit-binary -output-source-map -out ${bytecodePath} ${bundlePath}`;
+  await runCommand`${hermescPath} -w -O -emit-binary -output-source-map -fstrip-function-names
+    -out ${bytecodePath} ${bundlePath}`;
 
   const {size} = await stat(bytecodePath);
   console.log(
