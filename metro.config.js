@@ -1,5 +1,7 @@
+const {readFileSync} = require('node:fs');
 const path = require('node:path');
 const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
+const {getBundleModeMetroConfig} = require('react-native-worklets/bundleMode');
 
 const defaultConfig = getDefaultConfig(__dirname);
 
@@ -8,10 +10,14 @@ function createDirectoryPattern(directory) {
   return new RegExp(`^${prefix.replace(/\W/g, '\\$&')}`);
 }
 
-module.exports = mergeConfig(defaultConfig, {
+const config = mergeConfig(defaultConfig, {
+  // Metro's cache key omits the Babel configuration, so a change to it would leave stale modules.
+  cacheVersion: readFileSync(require.resolve('./babel.config.js'), 'utf8'),
   resolver: {
     blockList: ['build', 'server']
       .map(createDirectoryPattern)
       .concat(defaultConfig.resolver.blockList),
   },
 });
+
+module.exports = getBundleModeMetroConfig(config);
