@@ -30,7 +30,12 @@ module.exports = defineConfig(
     'vendor',
     'src/shared/api/generated',
   ]),
-  reactNativeConfig,
+  // The preset does not match .mts files.
+  reactNativeConfig.map(config =>
+    config.files?.includes('**/*.ts')
+      ? {...config, files: [...config.files, '**/*.mts']}
+      : config,
+  ),
   {
     rules: {
       curly: 'error',
@@ -39,7 +44,7 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     languageOptions: {
       parserOptions: {projectService: true, tsconfigRootDir: __dirname},
     },
@@ -49,7 +54,13 @@ module.exports = defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.mts'],
+    languageOptions: {
+      parserOptions: {projectService: false, project: 'scripts/tsconfig.json'},
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': [
