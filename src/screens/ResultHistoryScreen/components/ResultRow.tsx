@@ -1,6 +1,6 @@
 import {useQueryClient} from '@tanstack/react-query';
 import moment from 'moment';
-import {memo, type FC} from 'react';
+import {memo, useDeferredValue, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {cacheAttempt, formatTraits} from '../../../entities/attempt';
@@ -18,6 +18,8 @@ export const ResultRow: FC<ResultRowProps> = memo(({attempt}) => {
   const navigation = useRootNavigation();
   const queryClient = useQueryClient();
   const {pillId, card} = attempt;
+  // The list's first frame does not wait for a scene in every row.
+  const hasScene = useDeferredValue(true, false);
 
   const handleOpen = (): void => {
     cacheAttempt(queryClient, attempt);
@@ -31,7 +33,7 @@ export const ResultRow: FC<ResultRowProps> = memo(({attempt}) => {
     <NavigationRow
       leading={
         <ArchFrame width={52} height={60}>
-          <SceneImage pillId={pillId} imageKey={card.imageKey} />
+          {hasScene && <SceneImage pillId={pillId} imageKey={card.imageKey} />}
         </ArchFrame>
       }
       caption={t('result.history.rowCaption', {
