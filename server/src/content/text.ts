@@ -1,9 +1,11 @@
-/** Words are separated by spaces and line feeds. Matching or splitting would allocate a string for each. */
+const SPACE_CODE = 0x20;
+
+/** Words are separated by spaces and control characters. Matching or splitting would allocate a string for each. */
 export function countWords(text: string): number {
   let wordCount = 0;
   let isInWord = false;
   for (let index = 0; index < text.length; index++) {
-    const isSeparator = text[index] === ' ' || text[index] === '\n';
+    const isSeparator = text.charCodeAt(index) <= SPACE_CODE;
     if (!isSeparator && !isInWord) {
       wordCount++;
     }

@@ -9,14 +9,14 @@ import {
 } from '../../content/index.ts';
 import {requireValue} from '../../content/require-value.ts';
 import {defineBatchedQuery} from '../../db/batched-query.ts';
-import type {Database} from '../../db/database.ts';
+import {getSingleRow, type Database} from '../../db/database.ts';
 import {getPlayedSet} from '../attempts/cards.ts';
 import type {AttemptRow} from '../attempts/tables.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {requireReadableChapter} from './access.ts';
 import {
   requireChapter,
-  SELECT_CHAPTER_SUMMARY,
+  SELECT_BOOK,
   type BookRows,
   type ChapterSummary,
 } from './queries.ts';
@@ -33,7 +33,6 @@ export interface ChapterInput {
   completedAt: Date;
   /** Breaks ties between equal `completedAt` values. */
   firstSequenceNumber: number;
-  results: BookRows['results'];
   outline: ChapterOutline;
   answers: ResolvedAnswer[];
   templateText: ChapterText;
@@ -44,15 +43,15 @@ type PillResultRow = Pick<
   'id' | 'pillId' | 'setIndex' | 'setRevision' | 'answers'
 > & {completedAt: string; firstSequenceNumber: number};
 
-/** Yields the newest result of each played set of the pill in `pillIdColumn`. */
-function buildResultsQuery(pillIdColumn: string): string {
+/** Yields the newest result of each played set of the pill in `pillIdExpression`. */
+function buildResultsQuery(pillIdExpression: string): string {
   return `
     select distinct on (set_index) id, pill_id as "pillId",
       set_index as "setIndex", set_revision as "setRevision", answers,
       min(submitted_at) over () as "completedAt",
       min(sequence_number) over () as "firstSequenceNumber"
     from attempts
-    where user_id = input."userId" and pill_id = ${pillIdColumn}
+    where user_id = input."userId" and pill_id = ${pillIdExpression}
       and card is not null
     order by set_index, submitted_at desc, sequence_number desc`;
 }
@@ -71,7 +70,6 @@ function buildChapterInput(
     pillId,
     completedAt: new Date(lastResult.completedAt),
     firstSequenceNumber: lastResult.firstSequenceNumber,
-    results,
     outline: {
       attemptIds: results.map(result => result.id),
       traits,
@@ -101,35 +99,39 @@ export async function loadChapterInput(
   return buildChapterInput(catalog, pillId, results);
 }
 
-const selectChapterWithResults = defineBatchedQuery<
+const SELECT_CHAPTER_RESULTS = buildResultsQuery(
+  '(select pill_id from chapters where id = input."chapterId")',
+);
+
+const selectBookWithChapterResults = defineBatchedQuery<
   {userId: string; chapterId: string},
-  ChapterSummary & {results: PillResultRow[]}
+  BookRows & {chapterResults: PillResultRow[]}
 >({
-  name: 'select_chapter_with_results',
+  name: 'select_book_with_chapter_results',
   inputTypes: {userId: 'uuid', chapterId: 'uuid'},
   text: `
-    select chapter.*, array(
-      select result from (${buildResultsQuery('chapter."pillId"')}) as result
-    ) as results
-    from (${SELECT_CHAPTER_SUMMARY}) as chapter`,
+    select book.*, array(
+      select result from (${SELECT_CHAPTER_RESULTS}) as result
+    ) as "chapterResults"
+    from (${SELECT_BOOK}) as book`,
 });
 
 /** Throws for another user's chapter and for a locked one. */
-export async function loadChapterWithInput(
+export async function loadBookWithChapterInput(
   database: Database,
   {access, catalog, user}: UserContext,
   chapterId: string,
-): Promise<{chapter: ChapterSummary; input: ChapterInput}> {
-  const rows = await selectChapterWithResults(database, {
-    userId: user.id,
+): Promise<{rows: BookRows; chapter: ChapterSummary; input: ChapterInput}> {
+  const rows = getSingleRow(
+    await selectBookWithChapterResults(database, {userId: user.id, chapterId}),
+  );
+  const chapter = requireChapter(
+    rows.chapterRows.filter(row => row.id === chapterId),
     chapterId,
-  });
-  const chapter = requireChapter(rows, chapterId);
+  );
   requireReadableChapter(access, chapter);
-  return {
-    chapter,
-    input: buildChapterInput(catalog, chapter.pillId, chapter.results),
-  };
+  const input = buildChapterInput(catalog, chapter.pillId, rows.chapterResults);
+  return {rows, chapter, input};
 }
 
 export function compareCompletion(a: ChapterInput, b: ChapterInput): number {

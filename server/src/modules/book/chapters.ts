@@ -170,7 +170,8 @@ export async function storeChapterDeadline(
 }
 
 const updateChapterText = defineBatchedWrite<
-  Pick<ChapterRow, 'id' | 'revision' | ContentColumn>
+  Pick<ChapterRow, 'id' | 'revision' | ContentColumn>,
+  ChapterSummary
 >({
   name: 'update_chapter_texts',
   inputTypes: {id: 'uuid', revision: 'int', ...CONTENT_TYPES},
@@ -183,16 +184,16 @@ const updateChapterText = defineBatchedWrite<
       source = input.source, generated_at = input."generatedAt",
       generation_deadline = null
     from input where ${AWAITS_REVISION}
-    returning chapters.id as key`,
+    returning chapters.id as key, ${CHAPTER_SUMMARY_COLUMNS}`,
 });
 
-/** Does nothing when a text has been stored since `chapter` was read. */
-export async function storeChapterText(
+/** Returns undefined, and stores nothing, when a text has been stored since `chapter` was read. */
+export function storeChapterText(
   executor: QueryExecutor,
   chapter: ChapterVersion,
   writtenChapter: WrittenChapter,
-): Promise<void> {
-  await updateChapterText(executor, {
+): Promise<ChapterSummary | undefined> {
+  return updateChapterText(executor, {
     id: chapter.id,
     revision: getNextRevision(chapter),
     ...writtenChapter.outline,

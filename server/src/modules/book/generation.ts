@@ -69,13 +69,16 @@ export async function addChapters(
   return addedChapters;
 }
 
-/** Parallel calls enqueue one job, and a pending chapter gets none. */
+/**
+ * Returns the chapter only when it stored a template. Parallel calls enqueue
+ * one job, and a pending chapter gets none.
+ */
 export async function startChapter(
   dependencies: Dependencies,
   userContext: UserContext,
   chapter: ChapterVersion,
   input: ChapterInput,
-): Promise<void> {
+): Promise<ChapterSummary | undefined> {
   const {clock, database} = dependencies;
   const generationDeadline = getJobDeadline(dependencies, userContext.user);
   if (!generationDeadline) {
@@ -97,4 +100,5 @@ export async function startChapter(
         clock.getCurrentTime(),
       ),
   );
+  return undefined;
 }

@@ -32,22 +32,22 @@ bookRouter.openapi(getChapterBodyRoute, async context => {
 bookRouter.openapi(rewriteChapterRoute, async context => {
   const {dependencies, userContext} = context.var;
   const {id} = context.req.valid('param');
-  await rewriteChapter(dependencies, userContext, id);
-  return context.json(await getBook(dependencies, userContext), 200);
+  return context.json(await rewriteChapter(dependencies, userContext, id), 200);
 });
 
 bookRouter.openapi(retryChapterRoute, async context => {
   const {dependencies, userContext} = context.var;
   const {id} = context.req.valid('param');
-  await retryChapter(dependencies, userContext, id);
-  return context.json(await getBook(dependencies, userContext), 200);
+  return context.json(await retryChapter(dependencies, userContext, id), 200);
 });
 
 bookRouter.openapi(createTemplateChapterRoute, async context => {
   const {dependencies, userContext} = context.var;
   const {id} = context.req.valid('param');
-  await createTemplateChapter(dependencies, userContext, id);
-  return context.json(await getBook(dependencies, userContext), 200);
+  return context.json(
+    await createTemplateChapter(dependencies, userContext, id),
+    200,
+  );
 });
 
 bookRouter.openapi(saveReadingStateRoute, async context => {

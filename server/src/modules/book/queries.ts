@@ -24,9 +24,9 @@ export interface BookRows {
 
 /** The columns of a `ChapterSummary`. */
 export const CHAPTER_SUMMARY_COLUMNS = `
-  id, pill_id as "pillId", "order", attempt_ids as "attemptIds", traits,
-  title, image_key as "imageKey", word_count as "wordCount",
-  audio_url as "audioUrl", source, revision,
+  chapters.id, chapters.title, chapters.traits, chapters.source, chapters.revision,
+  pill_id as "pillId", "order", attempt_ids as "attemptIds",
+  image_key as "imageKey", word_count as "wordCount", audio_url as "audioUrl",
   ${formatUtcColumn('completed_at')} as "completedAt",
   ${formatUtcColumn('generated_at')} as "generatedAt",
   ${formatUtcColumn('generation_deadline')} as "generationDeadline"`;
@@ -34,27 +34,28 @@ export const CHAPTER_SUMMARY_COLUMNS = `
 const SELECT_CHAPTER_SUMMARIES = `
   select ${CHAPTER_SUMMARY_COLUMNS} from chapters where user_id = input."userId"`;
 
-export const SELECT_CHAPTER_SUMMARY = `${SELECT_CHAPTER_SUMMARIES} and id = input."chapterId"`;
+/** Yields `BookRows`, as a batched query or a subquery of one. */
+export const SELECT_BOOK = `
+  select
+    array(
+      select chapter from (${SELECT_CHAPTER_SUMMARIES}) as chapter
+      order by "order"
+    ) as "chapterRows",
+    (select state from (
+      select chapter_id as "chapterId", revision, position, page,
+        page_count as "pageCount", ${formatUtcColumn('read_at')} as "readAt"
+      from reading_states where user_id = input."userId"
+    ) as state) as "readingState",
+    array(
+      select result from (
+        select id, pill_id as "pillId" from (${SELECT_NEWEST_RESULTS}) as newest
+      ) as result
+    ) as results`;
 
 const selectBook = defineBatchedQuery<{userId: string}, BookRows>({
   name: 'select_book',
   inputTypes: {userId: 'uuid'},
-  text: `
-    select
-      array(
-        select chapter from (${SELECT_CHAPTER_SUMMARIES}) as chapter
-        order by "order"
-      ) as "chapterRows",
-      (select state from (
-        select chapter_id as "chapterId", revision, position, page,
-          page_count as "pageCount", ${formatUtcColumn('read_at')} as "readAt"
-        from reading_states where user_id = input."userId"
-      ) as state) as "readingState",
-      array(
-        select result from (
-          select id, pill_id as "pillId" from (${SELECT_NEWEST_RESULTS}) as newest
-        ) as result
-      ) as results`,
+  text: SELECT_BOOK,
 });
 
 export async function getBookRows(
@@ -92,7 +93,7 @@ const selectChapterSummary = defineBatchedQuery<
 >({
   name: 'select_chapter_summary',
   inputTypes: {userId: 'uuid', chapterId: 'uuid'},
-  text: SELECT_CHAPTER_SUMMARY,
+  text: `${SELECT_CHAPTER_SUMMARIES} and id = input."chapterId"`,
 });
 
 export function requireChapter<Row>([chapter]: Row[], chapterId: string): Row {

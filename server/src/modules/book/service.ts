@@ -3,7 +3,7 @@ import type {Dependencies} from '../../dependencies.ts';
 import {ApiError} from '../../http/errors.ts';
 import type {UserContext} from '../users/user-context.ts';
 import {isChapterReadable} from './access.ts';
-import {loadChapterInput, loadChapterWithInput} from './chapter-input.ts';
+import {loadChapterInput, loadBookWithChapterInput} from './chapter-input.ts';
 import {storeChapterText, updateTitlePage} from './chapters.ts';
 import {addChapters, buildTemplateChapter, startChapter} from './generation.ts';
 import {
@@ -11,6 +11,7 @@ import {
   getReadableChapter,
   hasNewerResult,
   type BookRows,
+  type ChapterSummary,
 } from './queries.ts';
 import type {Book, ChapterBody} from './schemas.ts';
 import {serializeBook} from './serialization.ts';
@@ -24,16 +25,17 @@ function listPillsWithoutChapter({chapterRows, results}: BookRows): PillId[] {
 }
 
 /**
- * Chapters are added and started on this read, so that submitting a quiz and
- * verifying a purchase need not know of the book.
+ * Chapters are added and started when the book is read, so that submitting a
+ * quiz and verifying a purchase need not know of the book.
  */
-export async function getBook(
+async function buildBook(
   dependencies: Dependencies,
   userContext: UserContext,
+  initialRows: BookRows,
 ): Promise<Book> {
   const {clock, database} = dependencies;
   const {access, user} = userContext;
-  let rows = await getBookRows(database, user.id);
+  let rows = initialRows;
 
   const newPillIds = listPillsWithoutChapter(rows);
   const addedChapters = await addChapters(
@@ -73,6 +75,14 @@ export async function getBook(
   return serializeBook(rows, userContext, clock.getCurrentTime());
 }
 
+export async function getBook(
+  dependencies: Dependencies,
+  userContext: UserContext,
+): Promise<Book> {
+  const rows = await getBookRows(dependencies.database, userContext.user.id);
+  return buildBook(dependencies, userContext, rows);
+}
+
 export async function getChapterBody(
   {database}: Dependencies,
   userContext: UserContext,
@@ -85,53 +95,73 @@ export async function getChapterBody(
   return {id, body};
 }
 
+/** Reads the book again unless the write returned `storedChapter`. */
+function getUpdatedBook(
+  dependencies: Dependencies,
+  userContext: UserContext,
+  rows: BookRows,
+  storedChapter: ChapterSummary | undefined,
+): Promise<Book> {
+  if (!storedChapter) {
+    return getBook(dependencies, userContext);
+  }
+  const chapterRows = rows.chapterRows.map(row =>
+    row.id === storedChapter.id ? storedChapter : row,
+  );
+  return buildBook(dependencies, userContext, {...rows, chapterRows});
+}
+
 export async function rewriteChapter(
   dependencies: Dependencies,
   userContext: UserContext,
   chapterId: string,
-): Promise<void> {
+): Promise<Book> {
   const {database} = dependencies;
-  const {chapter, input} = await loadChapterWithInput(
+  const {rows, chapter, input} = await loadBookWithChapterInput(
     database,
     userContext,
     chapterId,
   );
-  if (hasNewerResult(chapter, input.results)) {
-    await startChapter(dependencies, userContext, chapter, input);
-  }
+  const storedChapter = hasNewerResult(chapter, rows.results)
+    ? await startChapter(dependencies, userContext, chapter, input)
+    : undefined;
+  return getUpdatedBook(dependencies, userContext, rows, storedChapter);
 }
 
 export async function retryChapter(
   dependencies: Dependencies,
   userContext: UserContext,
   chapterId: string,
-): Promise<void> {
+): Promise<Book> {
   const {database} = dependencies;
-  const {chapter, input} = await loadChapterWithInput(
+  const {rows, chapter, input} = await loadBookWithChapterInput(
     database,
     userContext,
     chapterId,
   );
-  if (chapter.generationDeadline) {
-    await startChapter(dependencies, userContext, chapter, input);
-  }
+  const storedChapter = chapter.generationDeadline
+    ? await startChapter(dependencies, userContext, chapter, input)
+    : undefined;
+  return getUpdatedBook(dependencies, userContext, rows, storedChapter);
 }
 
 export async function createTemplateChapter(
-  {clock, database}: Dependencies,
+  dependencies: Dependencies,
   userContext: UserContext,
   chapterId: string,
-): Promise<void> {
-  const {chapter, input} = await loadChapterWithInput(
+): Promise<Book> {
+  const {clock, database} = dependencies;
+  const {rows, chapter, input} = await loadBookWithChapterInput(
     database,
     userContext,
     chapterId,
   );
-  if (chapter.generationDeadline) {
-    await storeChapterText(
-      database,
-      chapter,
-      buildTemplateChapter(input, clock),
-    );
-  }
+  const storedChapter = chapter.generationDeadline
+    ? await storeChapterText(
+        database,
+        chapter,
+        buildTemplateChapter(input, clock),
+      )
+    : undefined;
+  return getUpdatedBook(dependencies, userContext, rows, storedChapter);
 }
