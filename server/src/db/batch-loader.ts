@@ -27,12 +27,13 @@ export function defineBatchLoader<Executor extends object, Input, Output>(
     executor: Executor,
     inputs: readonly Input[],
   ) => Promise<(Output | Error)[]>,
+  maxBatchSize = MAX_BATCH_SIZE,
 ): (executor: Executor, input: Input) => Promise<Output> {
   const getLoader = definePreparedQuery(
     (executor: Executor) =>
       new DataLoader<Input, Output>(inputs => runBatch(executor, inputs), {
         cache: false,
-        maxBatchSize: MAX_BATCH_SIZE,
+        maxBatchSize,
         batchScheduleFn: setImmediate,
       }),
   );

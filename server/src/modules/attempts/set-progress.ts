@@ -30,8 +30,8 @@ const COLUMNS = `
   card->>'title' as title, card->'traits' as traits`;
 
 /**
- * A subquery of a batched query. It probes the index once per set, so its cost
- * does not grow with the number of results.
+ * A subquery of a batched query. It probes the index once per set, so it reads
+ * at most one row for each, however many results the user has.
  */
 export const SELECT_NEWEST_RESULTS = `
   select result.*

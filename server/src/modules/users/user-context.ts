@@ -1,8 +1,12 @@
-import DataLoader from 'dataloader';
 import {and, eq, isNull, sql} from 'drizzle-orm';
 import {latestSeedVersion} from '../../catalog/catalog-cache.ts';
 import type {Catalog} from '../../catalog/catalog.ts';
-import {definePreparedQuery, type Transaction} from '../../db/database.ts';
+import {defineBatchLoader} from '../../db/batch-loader.ts';
+import {
+  definePreparedQuery,
+  type Database,
+  type Transaction,
+} from '../../db/database.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {sessions} from '../auth/tables.ts';
 import {getAccess, type HeldEntitlement} from '../entitlements/access.ts';
@@ -42,26 +46,26 @@ const selectByUserId = definePreparedQuery(database =>
     .prepare('select_user_context_by_id'),
 );
 
-/** Requests that arrive in one turn of the event loop share a query. Nothing is cached. */
-const getSessionLoader = definePreparedQuery(database => {
+const selectByTokenHashes = definePreparedQuery(database => {
   const hasRequestedToken = sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`;
-  const query = database
+  return database
     .select({...contextColumns, tokenHash: sessions.tokenHash})
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(entitlements, eq(entitlements.userId, users.id))
     .where(and(hasRequestedToken, isActive))
     .prepare('select_user_contexts_by_token_hashes');
-  return new DataLoader<string, UserContextRow[]>(
-    async tokenHashes => {
-      const rows = await query.execute({tokenHashes});
-      return tokenHashes.map(hash =>
-        rows.filter(row => row.tokenHash === hash),
-      );
-    },
-    {cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate},
-  );
 });
+
+const SESSION_BATCH_SIZE = 100;
+
+const loadSessionRows = defineBatchLoader<Database, string, UserContextRow[]>(
+  async (database, tokenHashes) => {
+    const rows = await selectByTokenHashes(database).execute({tokenHashes});
+    return tokenHashes.map(hash => rows.filter(row => row.tokenHash === hash));
+  },
+  SESSION_BATCH_SIZE,
+);
 
 async function buildUserContext(
   {catalogCache, clock}: Dependencies,
@@ -97,7 +101,7 @@ export async function findUserContextByTokenHash(
 ): Promise<UserContext | null> {
   return buildUserContext(
     dependencies,
-    await getSessionLoader(dependencies.database).load(tokenHash),
+    await loadSessionRows(dependencies.database, tokenHash),
   );
 }
 
