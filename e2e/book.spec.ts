@@ -99,42 +99,38 @@ test('ten fast swipes turn ten pages', async ({page, account, signIn}) => {
   await expect(getCurrentPage(page).getByText(/^10 of \d+$/)).toBeVisible();
 });
 
-test('with Reduce Motion a dragged page fades', async ({
-  page,
-  account,
-  signIn,
-}) => {
-  await account.setEntitlement({kind: 'book'});
-  await page.emulateMedia({reducedMotion: 'reduce'});
-  await signIn();
-  await openBook(page);
-  await openChapter(page, 1);
-
-  await startDrag(page, [0.9, 0.8], [0.5, 0.8]);
-
-  await expect(getCurrentPage(page).locator('..')).toHaveCSS('opacity', '0.75');
-});
-
-test('a button on a page that is fading out ignores taps', async ({
-  page,
-  account,
-  signIn,
-}) => {
-  await account.setEntitlement({kind: 'book'});
-  await page.emulateMedia({reducedMotion: 'reduce'});
-  await signIn();
-  await openBook(page);
-  await openChapter(page, 1);
-  await pressButton(page, 'Next page');
-  const unlockButton = getCurrentPage(page).getByRole('button', {
-    name: 'Unlock Love',
+test.describe('with Reduce Motion', () => {
+  test.beforeEach(async ({page, account, signIn}) => {
+    await account.setEntitlement({kind: 'book'});
+    await page.emulateMedia({reducedMotion: 'reduce'});
+    await signIn();
+    await openBook(page);
+    await openChapter(page, 1);
   });
-  const {x, y, width, height} = (await unlockButton.boundingBox())!;
 
-  await pressButton(page, 'Next page');
-  await page.mouse.click(x + width / 2, y + height / 2);
+  test('a dragged page fades', async ({page}) => {
+    await startDrag(page, [0.9, 0.8], [0.5, 0.8]);
 
-  await expect(getCurrentPage(page).getByText('Career').first()).toBeVisible();
+    await expect(getCurrentPage(page).locator('..')).toHaveCSS(
+      'opacity',
+      '0.75',
+    );
+  });
+
+  test('a button on a page that is fading out ignores taps', async ({page}) => {
+    await pressButton(page, 'Next page');
+    const unlockButton = getCurrentPage(page).getByRole('button', {
+      name: 'Unlock Love',
+    });
+    const {x, y, width, height} = (await unlockButton.boundingBox())!;
+
+    await pressButton(page, 'Next page');
+    await page.mouse.click(x + width / 2, y + height / 2);
+
+    await expect(
+      getCurrentPage(page).getByText('Career').first(),
+    ).toBeVisible();
+  });
 });
 
 test('tapping through a chapter shows each word once and unclipped', async ({

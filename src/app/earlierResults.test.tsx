@@ -61,7 +61,7 @@ it.each([
   ['explanation', /^Why this result/, 'You might like to wait.'],
   ['guide', 'Open full guide', 'Strength 1'],
 ])(
-  'shows its %s offline without waiting for storage',
+  'shows an earlier %s offline without waiting for storage',
   async (_, buttonName, expectedText) => {
     const device = await launchWithEarlierResult();
     await device.setOnline(false);
@@ -76,7 +76,7 @@ it.each([
   },
 );
 
-it('does not download its card or guide again', async () => {
+it('does not download an earlier card or guide again', async () => {
   const device = await launchWithEarlierResult();
 
   await openEarlierCard();

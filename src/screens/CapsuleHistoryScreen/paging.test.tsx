@@ -77,6 +77,12 @@ async function openHistory() {
   await advanceTime();
 }
 
+async function reopenHistoryOffline(device: TestDevice) {
+  await device.setOnline(false);
+  await device.restart();
+  await openHistory();
+}
+
 /** Stands in for the native layout, which reports the visible rows. */
 async function scrollToRow(index: number) {
   await fireEvent(screen.getByText('Insight 0'), 'viewableItemsChanged', {
@@ -137,9 +143,7 @@ it('keeps the pages that it did not refetch for offline reading', async () => {
   await device.launchSignedIn();
   await openHistory();
 
-  await device.setOnline(false);
-  await device.restart();
-  await openHistory();
+  await reopenHistoryOffline(device);
 
   expect(listInsights()).toEqual(FIRST_INSIGHTS);
   expect(screen.queryByText(OFFLINE_TITLE)).toBeNull();
@@ -150,9 +154,7 @@ it('says that older capsules need a connection', async () => {
   await device.launchSignedIn();
   await openHistory();
 
-  await device.setOnline(false);
-  await device.restart();
-  await openHistory();
+  await reopenHistoryOffline(device);
 
   expect(screen.getByText(OFFLINE_TITLE)).toBeVisible();
 });
@@ -220,9 +222,7 @@ it('says offline that capsules are missing between the first page and the cached
   await device.launchSignedIn();
   await openHistory();
 
-  await device.setOnline(false);
-  await device.restart();
-  await openHistory();
+  await reopenHistoryOffline(device);
 
   expect(screen.getByText(OFFLINE_TITLE)).toBeVisible();
 });

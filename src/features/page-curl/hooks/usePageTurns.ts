@@ -21,9 +21,9 @@ export interface PageTurnOptions {
   /** Ascending, and stable for a page while others are added or removed. */
   pageIds: number[];
   currentPageId: number;
-  /** Called as a page is released or tapped. It must cause no render, because the page is still moving. */
+  /** Called as a page is released or tapped. It must cause no render, because the animation is running. */
   onTurnStart: (pageId: number) => void;
-  /** Called once the page lies still, or the next turn starts. It must update `currentPageId`. */
+  /** Called when the animation ends or the next turn starts. It must update `currentPageId`. */
   onTurnEnd: (pageId: number) => void;
 }
 

@@ -51,7 +51,7 @@ async function renderPageCurl() {
   };
 }
 
-/** Resolves while the page is still moving. */
+/** Resolves while the animation is running. */
 function swipeToNextPage() {
   return act(async () => {
     fireGestureHandler(getByGestureTestId('page-pan'), [
